@@ -1,0 +1,3 @@
+export const CATEGORIES = ['property', 'car', 'number'] as const;
+
+export type Category = (typeof CATEGORIES)[number];

@@ -1,0 +1,53 @@
+const reactNative = require('@react-native/jest-preset');
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@gorhom',
+  '@likashefqet',
+  'lucide-react-native',
+  'firebase',
+  '@firebase',
+  're2js',
+];
+
+const shared = { modulePathIgnorePatterns: ['<rootDir>/dev/.run'] };
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{domain,functions,dev,scripts}/**/*.test.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/{src,__tests__/app}/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      testEnvironment: 'node',
+      testEnvironmentOptions: {
+        customExportConditions: ['node', 'require', 'react-native'],
+      },
+      transform: { ...reactNative.transform, '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+      ],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
+    },
+    {
+      ...shared,
+      displayName: 'backend',
+      testMatch: [
+        '<rootDir>/__tests__/{rules,functions,services}/**/*.test.ts',
+      ],
+    },
+  ],
+};
