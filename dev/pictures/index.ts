@@ -1,0 +1,2 @@
+export { drawPicture } from './drawPicture';
+export { picturesFor } from './picturesFor';
