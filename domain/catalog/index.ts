@@ -1,35 +1,31 @@
-import type { Bilingual } from '../locale';
-import { EMIRATE_NAMES, EMIRATES } from './emirates';
+import { type CatalogEntry, type CatalogName, CATALOGS } from './entries';
+import { indexBy } from './tables';
 
-export type CatalogName = 'emirate' | 'city' | 'area' | 'make' | 'model';
+export type { CatalogEntry, CatalogName };
 
 /** The id that a seller picks when a catalogue lacks their make, model or area. */
 export const OTHER = 'other';
 
-export interface CatalogEntry {
-  /** Unique in its catalogue and stored in listings, so it never changes. */
-  id: string;
-  name: Bilingual;
-  /** A model's make, an area's city, or a city's emirate. */
-  parent?: string;
-}
+const ANY_PARENT = '';
+const NO_ENTRIES: readonly CatalogEntry[] = [];
 
-const CATALOGS: Record<CatalogName, CatalogEntry[]> = {
-  emirate: EMIRATES.map(id => ({ id, name: EMIRATE_NAMES[id] })),
-  city: [],
-  area: [],
-  make: [],
-  model: [],
-};
+const byParent: Partial<
+  Record<CatalogName, ReadonlyMap<string, readonly CatalogEntry[]>>
+> = {};
 
 /** A catalogue's entries, best known first; with `parent`, only those under it. */
 export const catalogEntries = (
   catalog: CatalogName,
-  parent?: string,
-): readonly CatalogEntry[] =>
-  CATALOGS[catalog].filter(entry => !parent || entry.parent === parent);
+  parent = ANY_PARENT,
+): readonly CatalogEntry[] => {
+  const index = (byParent[catalog] ??= indexBy(
+    Array.from(CATALOGS[catalog]().values(), ({ entry }) => entry),
+    entry => [ANY_PARENT, entry.parent ?? ANY_PARENT],
+  ));
+  return index.get(parent) ?? NO_ENTRIES;
+};
 
 export const catalogEntry = (
   catalog: CatalogName,
   id: string,
-): CatalogEntry | undefined => CATALOGS[catalog].find(entry => entry.id === id);
+): CatalogEntry | undefined => CATALOGS[catalog]().get(id)?.entry;
