@@ -5,7 +5,7 @@ export const MAKES: readonly Row[] = [
   'Nissan|نيسان',
   'Mercedes-Benz|مرسيدس بنز|Mercedes|Benz|Merc|Mercedes-AMG|مرسيدس|بنز',
   'BMW|بي إم دبليو|بي ام|بمو',
-  'Lexus|لكزس|لكسس',
+  'Lexus|لكزس|لكسس|جيب لكزس',
   'Land Rover|لاند روفر|Range Rover?',
   'Ford|فورد',
   'Mitsubishi|ميتسوبيشي',

@@ -77,7 +77,7 @@ export const JAPANESE_MODELS: RowsByParent = {
     'Leaf?|ليف?',
   ],
   lexus: [
-    'LX||LX##0',
+    'LX||LX##0|570|600',
     'ES||ES##0',
     'RX||RX##0',
     'LS||LS##0',

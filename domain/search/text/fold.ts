@@ -31,8 +31,14 @@ export const fold = (text: string): string =>
 
 export const isArabic = (text: string): boolean => /[ء-ي]/.test(text);
 
+/** Parts `2br` and `patrol2020`, but not `v8`, `150k` or a mask like `77xx7`. */
+export const partNumbers = (folded: string): string =>
+  folded
+    .replace(/\b(\d+)([a-wyz][a-z]|m2\b)/g, '$1 $2')
+    .replace(/([a-z]{2}[a-wyz])(\d{3}|\d+[,k])/g, '$1 $2');
+
 export const foldedWords = (text: string): string[] =>
-  fold(text).match(/[a-z0-9]+|[ء-ي]+/g) ?? [];
+  partNumbers(fold(text)).match(/[a-z0-9]+|[ء-ي]+/g) ?? [];
 
 const BROKEN_PLURALS = new Map([
   ['شقق', 'شقه'],
