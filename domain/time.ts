@@ -12,6 +12,8 @@ const UAE_OFFSET = 4 * HOUR;
 export const uaeDay = (time: Millis): number =>
   Math.floor((time + UAE_OFFSET) / DAY);
 
+export const startOfUaeDay = (day: number): Millis => day * DAY - UAE_OFFSET;
+
 export const uaeYear = (time: Millis): number =>
   new Date(time + UAE_OFFSET).getUTCFullYear();
 

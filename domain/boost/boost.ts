@@ -11,7 +11,7 @@ export interface BoostPackage {
   rankWeight: number;
 }
 
-/** What a new project starts with. After that, `boostPackages` decides. */
+/** A document in `boostPackages` overrides these, so a new project needs no setup. */
 export const STANDARD_PACKAGES: Record<BoostTier, BoostPackage> = {
   free: { tier: 'free', priceAED: 0, days: 3, rankWeight: 1 },
   featured: { tier: 'featured', priceAED: 99, days: 14, rankWeight: 2 },
@@ -29,6 +29,9 @@ export const activeTier = (
   now: Millis,
 ): BoostTier | null =>
   boostUntil !== null && boostUntil > now ? boostTier : null;
+
+export const runningBoostEnd = (item: Boosted, now: Millis): Millis | null =>
+  activeTier(item, now) ? item.boostUntil : null;
 
 export type PaidTier = Exclude<BoostTier, 'free'>;
 

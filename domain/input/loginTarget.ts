@@ -31,5 +31,11 @@ export const parseLoginTarget = (text: string): string | null => {
     : parsePhone(target);
 };
 
+/** The ways in which a listing can spell a UAE mobile number. */
+export const listedForms = (phone: string): string[] => {
+  const national = phone.replace('+971', '');
+  return [`0${national}`, national, national.slice(2)];
+};
+
 export const formatPhone = (phone: string): string =>
   parsePhoneNumber(phone)?.formatInternational() ?? phone;

@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
-import { idSchema } from '../calls/call';
+import type { User } from '../account/user';
+import { idSchema, typedNumberSchema } from '../calls/call';
+import { ensure } from '../calls/errors';
 import { catalogEntry } from '../catalog';
 import {
   type Coordinates,
@@ -16,6 +18,7 @@ import {
   type Problem,
   refused,
 } from '../input/checks';
+import { listedForms } from '../input/loginTarget';
 import { MEDIA_LIMITS, type MediaItem } from '../media/media';
 import type { Millis } from '../time';
 import { CATEGORIES } from './category';
@@ -32,7 +35,7 @@ export const listingInputSchema = z.object({
   category: z.enum(CATEGORIES),
   title: z.string(),
   description: z.string(),
-  priceAED: z.union([z.string(), z.number()]),
+  priceAED: typedNumberSchema,
   emirate: z.enum(EMIRATES).nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -103,6 +106,23 @@ export const checkListing = (
       drawnCover: category === 'number' && input.drawnCover,
     },
   };
+};
+
+export const needsPhone = ({
+  contact,
+}: Pick<ListingContent, 'contact'>): boolean =>
+  contact.call || contact.whatsapp;
+
+/** Whoever bought a seller's own sign-in number would inherit their account. */
+export const ensureCanPost = (
+  content: ListingContent,
+  { phone }: User,
+): void => {
+  ensure(phone || !needsPhone(content), 'phone-required');
+  ensure(
+    !phone || !listedForms(phone).includes(content.attrs.digits ?? ''),
+    'own-login-number',
+  );
 };
 
 export const mediaProblem = (

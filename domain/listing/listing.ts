@@ -37,6 +37,10 @@ export interface ListingBody extends ListingContent {
 export type ListingStatus =
   'pending' | 'live' | 'rejected' | 'sold' | 'expired' | 'removed';
 
+export const SHELVES = ['pending', 'live', 'rejected', 'ended'] as const;
+
+export type Shelf = (typeof SHELVES)[number];
+
 export interface Listing extends ListingBody, Boosted, Rejection {
   id: string;
   ownerId: string;
@@ -47,6 +51,8 @@ export interface Listing extends ListingBody, Boosted, Rejection {
   revision: 'pending' | 'rejected' | null;
   /** When it joined the moderators' queue; null while it isn't waiting. */
   queuedAt: Millis | null;
+  /** The tabs of My listings that show it. */
+  shelves: Shelf[];
   ownerSuspended: boolean;
   ownerVerified: boolean;
   rankWeight: number;
@@ -83,6 +89,18 @@ export const fieldValue = <Key extends FieldKey>(
   { attrs, priceAED, emirate }: ListingFacts,
   key: Key,
 ): FieldValues[Key] => (({ ...attrs, priceAED, emirate }) as FieldValues)[key];
+
+/** Whether it can be found, bargained over and boosted. */
+export const isOnMarket = ({
+  status,
+  ownerSuspended,
+}: {
+  status: string;
+  ownerSuspended: boolean;
+}): boolean => status === 'live' && !ownerSuspended;
+
+export const isPublic = ({ status }: Listing): boolean =>
+  status === 'live' || status === 'sold' || status === 'expired';
 
 const PERIODS_IN_YEAR = { yearly: 1, monthly: 12, weekly: 52, daily: 365 };
 

@@ -20,9 +20,11 @@ export interface MediaItem {
 /** The `media` document that ties a stored file to its listing. */
 export interface MediaRecord extends MediaItem {
   ownerId: string;
-  listingId: string;
+  /** Null until a listing uses it, and always for an ID image. */
+  listingId: string | null;
   order: number;
   /** Whether a moderator has approved it for a listing that anyone can open. */
   published: boolean;
-  createdAt: Millis;
+  /** When the file is deleted; null while something refers to it. */
+  discardAt: Millis | null;
 }

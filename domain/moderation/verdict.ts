@@ -1,24 +1,8 @@
 import { z } from 'zod/v3';
 
-export const NOTE_LIMIT = 500;
+export const NOTE_LENGTH = { min: 0, max: 500 };
 
-export const REJECT_REASONS = [
-  'poor-photos',
-  'wrong-details',
-  'unrealistic-price',
-  'duplicate',
-  'contact-in-text',
-  'permit',
-  'prohibited',
-  'unreadable-id',
-  'expired-id',
-  'face-mismatch',
-  'other',
-] as const;
-
-export type RejectReason = (typeof REJECT_REASONS)[number];
-
-/** The reasons that a moderator is offered for each kind of item. */
+/** The reasons on offer for each kind of decision. */
 export const REASONS_FOR = {
   listing: [
     'poor-photos',
@@ -38,30 +22,39 @@ export const REASONS_FOR = {
     'other',
   ],
   identity: ['unreadable-id', 'expired-id', 'face-mismatch', 'other'],
-} as const satisfies Record<string, readonly RejectReason[]>;
+  takedown: [
+    'scam',
+    'wrong-details',
+    'gone',
+    'duplicate',
+    'offensive',
+    'prohibited',
+    'other',
+  ],
+  conduct: ['scam', 'offensive', 'spam', 'impersonation', 'other'],
+} as const;
+
+export type Reason = (typeof REASONS_FOR)[keyof typeof REASONS_FOR][number];
 
 /** A code, so that the owner reads it in their language, and a free note. */
+export interface Grounds {
+  reason: Reason;
+  note: string;
+}
+
+export const groundsSchema: z.ZodType<Grounds> = z.object({
+  reason: z.enum(['other', ...Object.values(REASONS_FOR).flat()]),
+  note: z.string().trim().max(NOTE_LENGTH.max),
+});
+
 export interface Rejection {
-  rejectReason: RejectReason | null;
+  rejectReason: Reason | null;
   rejectNote: string;
 }
 
-export const NOT_REJECTED: Rejection = { rejectReason: null, rejectNote: '' };
+export const rejectionOf = (grounds: Grounds | null): Rejection => ({
+  rejectReason: grounds?.reason ?? null,
+  rejectNote: grounds?.note ?? '',
+});
 
-export const noteSchema = z.string().max(NOTE_LIMIT).trim().default('');
-
-export const verdictSchema = z.discriminatedUnion('approve', [
-  z.object({ approve: z.literal(true) }),
-  z.object({
-    approve: z.literal(false),
-    reason: z.enum(REJECT_REASONS),
-    note: noteSchema,
-  }),
-]);
-
-export type Verdict = z.infer<typeof verdictSchema>;
-
-export const rejectionOf = (verdict: Verdict): Rejection =>
-  verdict.approve
-    ? NOT_REJECTED
-    : { rejectReason: verdict.reason, rejectNote: verdict.note };
+export const NOT_REJECTED = rejectionOf(null);

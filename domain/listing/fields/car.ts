@@ -1,6 +1,6 @@
 import { type Millis, uaeYear } from '../../time';
 import { SELLER_TYPE_FIELD } from './common';
-import type { FieldShape } from './field';
+import { type FieldShape, upToThousands } from './field';
 
 export const CAR_FIELDS = [
   {
@@ -25,6 +25,10 @@ export const CAR_FIELDS = [
     type: 'integer',
     min: 1950,
     max: (now: Millis): number => uaeYear(now) + 1,
+    steps: [
+      2000, 2006, 2009, 2011, 2013, 2014, 2015, 2016, 2017, 2018, 2019, 2020,
+      2021, 2022, 2023, 2024, 2025, 2026, 2027, 2028,
+    ],
     identity: true,
     filter: true,
   },
@@ -33,6 +37,7 @@ export const CAR_FIELDS = [
     type: 'integer',
     min: 0,
     max: 2_000_000,
+    steps: upToThousands([10, 30, 50, 75, 100, 150, 200]),
     keyFact: true,
     filter: true,
   },
@@ -124,6 +129,7 @@ export const CAR_FIELDS = [
     type: 'integer',
     min: 1,
     max: 2000,
+    steps: [150, 200, 300, 400, 500],
     optional: true,
     filter: true,
   },

@@ -46,6 +46,11 @@ export interface IntegerField extends BaseField {
   readonly type: 'integer';
   readonly min: number;
   readonly max: number | ((now: Millis) => number);
+  /**
+   * Where the search index divides the values, in rising order. Stored cards
+   * depend on these: after a change, run the operator's `reindex`.
+   */
+  readonly steps?: readonly number[];
 }
 
 export interface FlagField extends BaseField {
@@ -61,6 +66,10 @@ export interface CodeField extends BaseField {
 
 export type FieldShape =
   ChoiceField | TagsField | CatalogField | IntegerField | FlagField | CodeField;
+
+/** Steps that make "up to" exact at each of these thousands. */
+export const upToThousands = (thousands: number[]): number[] =>
+  thousands.map(count => count * 1000 + 1);
 
 export const upperLimit = ({ max }: IntegerField, now: Millis): number =>
   typeof max === 'number' ? max : max(now);

@@ -1,0 +1,40 @@
+import {
+  cardOf,
+  comparablePrice,
+  type Listing,
+  type ListingCard,
+} from '../../listing/listing';
+import { twinKeys } from '../../moderation/hints';
+import { stepValues } from './steps';
+import { termsOf } from './terms';
+
+/** A `listingCards` document: the card, and what Firestore finds and sorts it by. */
+export interface IndexedCard extends ListingCard {
+  sortPrice: number;
+  popularity: number;
+  rankWeight: number;
+  index: {
+    steps: Record<string, boolean>;
+    terms: string[];
+    twins: string[];
+  };
+}
+
+export const indexedCardOf = (listing: Listing): IndexedCard => ({
+  ...cardOf(listing),
+  sortPrice: comparablePrice(listing),
+  popularity: listing.popularity,
+  rankWeight: listing.rankWeight,
+  index: {
+    steps: stepValues(listing),
+    terms: termsOf(listing),
+    twins: twinKeys(listing),
+  },
+});
+
+/** The index is most of a card's size, and the phone has no use for it. */
+export const withoutIndex = (card: IndexedCard): ListingCard => {
+  const copy: ListingCard & Partial<IndexedCard> = { ...card };
+  delete copy.index;
+  return copy;
+};

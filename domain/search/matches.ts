@@ -1,0 +1,71 @@
+import { entriesOf } from '../collections';
+import type { FieldKey } from '../listing/fields';
+import {
+  comparablePrice,
+  fieldValue,
+  type ListingFacts,
+} from '../listing/listing';
+import { collectableDigits } from '../listing/numberPatterns';
+import type { Bounds, DigitRules, Search } from './search';
+import { titleWords } from './text/fold';
+
+const DIGIT_TESTS: Record<
+  keyof DigitRules,
+  (digits: string, rule: string) => boolean
+> = {
+  startsWith: (digits, rule) => digits.startsWith(rule),
+  endsWith: (digits, rule) => digits.endsWith(rule),
+  contains: (digits, rule) => digits.includes(rule),
+  mask: (digits, rule) =>
+    digits.length === rule.length &&
+    [...rule].every(
+      (wanted, index) => wanted === 'X' || wanted === digits[index],
+    ),
+};
+
+/** A field's values as a search's choices spell them. */
+export const choiceValues = (listing: ListingFacts, key: FieldKey): string[] =>
+  [fieldValue(listing, key) ?? []].flat().map(String);
+
+export const rangeValue = (
+  listing: ListingFacts,
+  key: FieldKey,
+): number | undefined => {
+  const value =
+    key === 'priceAED' ? comparablePrice(listing) : fieldValue(listing, key);
+  return typeof value === 'number' ? value : undefined;
+};
+
+const isWithin = (
+  value: number | undefined,
+  { min = -Infinity, max = Infinity }: Bounds,
+): boolean => value !== undefined && value >= min && value <= max;
+
+const hasDigits = (
+  { attrs: { digits } }: ListingFacts,
+  rules: DigitRules,
+): boolean =>
+  entriesOf(rules).every(
+    ([name, rule]) =>
+      digits !== undefined &&
+      [digits, collectableDigits(digits)].some(form =>
+        DIGIT_TESTS[name](form, rule),
+      ),
+  );
+
+const hasWords = ({ title }: ListingFacts, words: string[]): boolean => {
+  const present = words.length > 0 ? titleWords(title) : [];
+  return words.every(word => present.includes(word));
+};
+
+/** The one rule for whether a listing answers a search, an alert or a request. */
+export const matches = (search: Search, listing: ListingFacts): boolean =>
+  listing.category === search.category &&
+  entriesOf(search.choices).every(([key, wanted]) =>
+    choiceValues(listing, key).some(value => wanted.includes(value)),
+  ) &&
+  entriesOf(search.ranges).every(([key, bounds]) =>
+    isWithin(rangeValue(listing, key), bounds),
+  ) &&
+  hasDigits(listing, search.digits) &&
+  hasWords(listing, search.words);

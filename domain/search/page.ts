@@ -1,0 +1,107 @@
+import { activeTier, paidTier } from '../boost/boost';
+import { type Cursor, PAGE_SIZE, type Query, type Source } from '../data/query';
+import { READ_BUDGET, scan } from '../data/scan';
+import type { ListingCard } from '../listing/listing';
+import type { Millis } from '../time';
+import { type IndexedCard, withoutIndex } from './index/card';
+import { matches } from './matches';
+import { planSearch, SORT_ORDERS } from './plan';
+import type { Search, Sort } from './search';
+
+export interface ResultsCursor {
+  leg: number;
+  after: Cursor | null;
+  /** Fixed at the first page, so that a boost which ends later isn't met twice. */
+  asOf: Millis;
+}
+
+export interface ResultsPage {
+  items: ListingCard[];
+  /** Null at the true end. A short page with a cursor ran out of reads. */
+  next: ResultsCursor | null;
+}
+
+export interface ResultsRequest {
+  search: Search;
+  sort: Sort;
+  hiddenOwners: readonly string[];
+}
+
+interface Leg {
+  query: Query<'listingCards'>;
+  takes(card: IndexedCard): boolean;
+}
+
+/**
+ * A card keeps its weight until a job clears it, so Featured reads the running
+ * boosts first and then everything else, which puts a lapsed one in its place.
+ */
+const legsOf = ({ search, sort }: ResultsRequest, asOf: Millis): Leg[] => {
+  const query = planSearch(search, sort)?.query;
+  if (!query) {
+    return [];
+  }
+  if (sort !== 'featured') {
+    return [{ query, takes: () => true }];
+  }
+  const isRaised = (card: IndexedCard): boolean =>
+    card.rankWeight >= 1 && activeTier(card, asOf) !== null;
+  return [
+    { query: { ...query, to: 1 }, takes: isRaised },
+    {
+      query: { ...query, orderBy: SORT_ORDERS.newest },
+      takes: card => !isRaised(card),
+    },
+  ];
+};
+
+/** VIP, then featured, then the rest, each in the order that it came. */
+export const groupByBoost = (
+  cards: ListingCard[],
+  now: Millis,
+): ListingCard[] =>
+  (['vip', 'featured', null] as const).flatMap(tier =>
+    cards.filter(card => paidTier(card, now) === tier),
+  );
+
+export const firstCursor = (now: Millis): ResultsCursor => ({
+  leg: 0,
+  after: null,
+  asOf: now,
+});
+
+export const readResults = async (
+  source: Source,
+  request: ResultsRequest,
+  cursor: ResultsCursor,
+): Promise<ResultsPage> => {
+  const { search, hiddenOwners } = request;
+  const { asOf } = cursor;
+  const legs = legsOf(request, asOf);
+  const cards: ListingCard[] = [];
+  let { leg, after } = cursor;
+  let budget = READ_BUDGET;
+
+  for (const { query, takes } of legs.slice(leg)) {
+    const found = await scan(source, query, {
+      after,
+      budget,
+      size: PAGE_SIZE - cards.length,
+      keep: card =>
+        takes(card) &&
+        !hiddenOwners.includes(card.ownerId) &&
+        matches(search, card),
+    });
+    cards.push(...found.items.map(withoutIndex));
+    budget -= found.reads;
+    after = found.next;
+    leg += after ? 0 : 1;
+    if (after || budget <= 0 || cards.length === PAGE_SIZE) {
+      break;
+    }
+  }
+  return {
+    items: groupByBoost(cards, asOf),
+    next: leg < legs.length ? { leg, after, asOf } : null,
+  };
+};
