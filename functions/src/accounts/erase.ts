@@ -1,0 +1,112 @@
+import { ensure } from '../../../domain/calls/errors';
+import { QUERIES } from '../../../domain/data/queries';
+import { readFirst } from '../../../domain/data/scan';
+import { forEach } from '../core/forEach';
+import { type Handler, type Server, transact } from '../core/server';
+import { findListing, storeListing } from '../listings/store';
+import { withdrawReview } from '../trust/reviews';
+import { redeemCode } from './codes';
+
+/** The account ends at once. What it leaves behind is erased by a task. */
+export const deleteAccount: Handler<'deleteAccount'> = async (
+  server,
+  { user },
+  input,
+) => {
+  const target = await redeemCode(server, input);
+  ensure(target === user.phone || target === user.email, 'not-allowed');
+  await transact(server, async work => {
+    const pending = await readFirst(
+      work.source,
+      QUERIES.pendingPaymentsOf(user.id),
+      1,
+    );
+    ensure(pending.length === 0, 'payment-pending');
+    work.tx.delete(work.doc('users', user.id));
+    work.tx.delete(work.doc('profiles', user.id));
+    work.tx.create(work.doc('tasks'), { type: 'eraseUser', userId: user.id });
+  });
+};
+
+/** Other people's rows repeat the title or the words of what they refer to. */
+const eraseMentions = async (server: Server, id: string): Promise<void> => {
+  for (const query of [
+    QUERIES.notificationsAbout(id),
+    QUERIES.reportsAbout(id),
+  ]) {
+    await forEach(server, query, row =>
+      server.doc(query.collection, row.id).delete(),
+    );
+  }
+};
+
+export const eraseUser = async (
+  server: Server,
+  userId: string,
+): Promise<void> => {
+  await server.auth.deleteUsers([userId]);
+  await eraseMentions(server, userId);
+
+  await forEach(server, QUERIES.listingsOf(userId), async ({ id }) => {
+    await eraseMentions(server, id);
+    await transact(server, async work => {
+      const state = await findListing(work, id);
+      if (state) {
+        storeListing(work, state, null);
+      }
+    });
+  });
+  await forEach(server, QUERIES.requestsOf(userId), async ({ id }) => {
+    await eraseMentions(server, id);
+    await server.doc('requests', id).delete();
+  });
+  // Either side of a chat can hold the person's name or number, so all of it goes.
+  await forEach(server, QUERIES.everyChatOf(userId), async ({ id }) => {
+    await eraseMentions(server, id);
+    await server.db.recursiveDelete(server.doc('conversations', id));
+  });
+  await forEach(server, QUERIES.reviewsBy(userId), ({ id }) =>
+    withdrawReview(server, id),
+  );
+
+  const {
+    offersOf,
+    reviewsOf,
+    savedBy,
+    searchesOf,
+    blocksBy,
+    blocksOf,
+    inbox,
+    identityChecksOf,
+    reportsBy,
+    mediaOf,
+  } = QUERIES;
+  for (const owned of [
+    offersOf,
+    reviewsOf,
+    savedBy,
+    searchesOf,
+    blocksBy,
+    blocksOf,
+    inbox,
+    identityChecksOf,
+    reportsBy,
+    mediaOf,
+  ]) {
+    const query = owned(userId);
+    await forEach(server, query, ({ id }) =>
+      server.doc(query.collection, id).delete(),
+    );
+  }
+  await server.providers.media?.removeAllOf(userId);
+
+  // The ledger and the moderators' history stay, without their free text.
+  await forEach(server, QUERIES.ledger(userId), ({ id, order }) =>
+    server
+      .doc('walletTxns', id)
+      .update({ order: order && { ...order, listingTitle: '' } }),
+  );
+  await forEach(server, QUERIES.historyAbout(userId), ({ id }) =>
+    server.doc('moderationLog', id).update({ title: '', rejectNote: '' }),
+  );
+};
