@@ -1,3 +1,4 @@
+import { unique } from '../collections';
 import { fold, isArabic } from '../search/text/fold';
 import {
   CATALOG_NAMES,
@@ -69,18 +70,22 @@ const byKey = lazy(() => indexBy(allNames(), ({ key }) => [key]));
 const bySound = lazy(() => indexBy(allNames(), ({ key }) => [soundKey(key)]));
 const byEnds = lazy(() => indexBy(allNames(), ({ key }) => endsOf(key)));
 
-const namesAt = (keys: readonly string[]): readonly Name[] | undefined => {
-  const names = keys.flatMap(key => byKey().get(key) ?? []);
-  return names.length > 0 ? names : undefined;
-};
+const namesAt = (keys: readonly string[]): readonly Name[] | undefined =>
+  keys.some(key => byKey().has(key))
+    ? unique(keys).flatMap(key => byKey().get(key) ?? [])
+    : undefined;
 
 /** What these folded words name, as a whole. */
 export const exactNames = (words: readonly string[]): readonly Name[] => {
   const key = words.join('');
-  const keys = isArabic(key) ? [key, ...speltKeys(words)] : [key];
+  const written = namesAt([key, withoutArticles(words)]);
+  if (written) {
+    return written;
+  }
+  const keys = isArabic(key) ? speltKeys(words) : [key];
   return (
-    namesAt([...keys, withoutArticles(words)]) ??
-    namesAt(/\d/.test(key) ? keys.flatMap(trimKeys) : []) ??
+    namesAt(keys) ??
+    (/\d/.test(key) ? namesAt(keys.flatMap(trimKeys)) : undefined) ??
     []
   );
 };
@@ -92,19 +97,36 @@ const soundAlikes = (key: string): readonly Name[] | undefined => {
     : undefined;
 };
 
-const slips = (key: string): Name[] =>
-  endsOf(key).flatMap(end =>
-    (byEnds().get(end) ?? []).filter(
-      name =>
-        Math.max(key.length, name.key.length) >=
-          (key[0] === name.key[0]
-            ? SHORTEST_SLIP
-            : SHORTEST_FIRST_LETTER_SLIP) && isOneSlipApart(key, name.key),
-    ),
+/** In `S-Class` or `Model Y`, another single letter makes another name. */
+const keepsLoneLetters = (key: string, { words }: Name): boolean => {
+  const [first = '', last = ''] = [words[0], words.at(-1)];
+  return (
+    (first.length > 1 || key.startsWith(first)) &&
+    (last.length > 1 || key.endsWith(last))
   );
+};
+
+const isSlipOf = (key: string, name: Name): boolean =>
+  Math.max(key.length, name.key.length) >=
+    (key[0] === name.key[0] ? SHORTEST_SLIP : SHORTEST_FIRST_LETTER_SLIP) &&
+  isOneSlipApart(key, name.key) &&
+  keepsLoneLetters(key, name);
+
+/** Only the best known: `camary` is a Camry, though as near to a Camaro. */
+const slips = (key: string): readonly Name[] | undefined => {
+  for (const end of endsOf(key)) {
+    const meant = byEnds()
+      .get(end)
+      ?.find(name => isSlipOf(key, name));
+    if (meant) {
+      return byKey().get(meant.key);
+    }
+  }
+  return undefined;
+};
 
 /** What these folded words name if they are spelt another way or mistyped. */
 export const nearNames = (words: readonly string[]): readonly Name[] => {
   const key = withoutArticles(words);
-  return soundAlikes(key) ?? slips(key);
+  return soundAlikes(key) ?? slips(key) ?? [];
 };

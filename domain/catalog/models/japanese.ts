@@ -139,9 +139,9 @@ export const JAPANESE_MODELS: RowsByParent = {
     'Q60',
     'Q30',
     'FX||FX35|FX37|FX45|FX50',
-    'G||G25|G35|G37',
+    'G||G Series|G25|G35|G37',
     'JX||JX35',
-    'M||M37|M56',
+    'M||M Series?|M37|M56',
     'EX?||EX35',
   ],
   mazda: [

@@ -2,7 +2,14 @@ import { lazy } from '../../catalog/tables';
 import { foldedWords, stem } from './fold';
 
 /** Ordinary words that are one slip from a name: charged, Charger. */
-const LOOK_ALIKES = 'charge';
+const LOOK_ALIKES = `
+  accept alarm alpina blaze booster captive capture care cater center challenge
+  charge charged charter cherry cooker cooler copier copper exceed explore
+  fortune geometric golfer grain hammer lance maria marine maxim meadow mode
+  motel optimal pacific range scarlet serene shortage singer spring sprint
+  starry string tribute
+  كاميرا بارتيشن الشرقية
+`;
 
 const stems = lazy(() => new Set(foldedWords(LOOK_ALIKES).map(stem)));
 

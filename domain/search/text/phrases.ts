@@ -11,6 +11,7 @@ export interface Phrase {
   names: readonly Name[];
   meanings: readonly Meaning[];
   figure?: number;
+  isMistyped?: true;
 }
 
 const LONGEST_PHRASE = 5;
@@ -36,7 +37,10 @@ export const meaningOf = <Type extends Meaning['type']>(
       meaning.type === type,
   );
 
-export const isCue = (phrase: Phrase | undefined, ...cues: Cue[]): boolean =>
+export const isCue = (
+  phrase: Pick<Phrase, 'meanings'> | undefined,
+  ...cues: Cue[]
+): boolean =>
   phrase?.meanings.some(
     meaning => meaning.type === 'cue' && cues.includes(meaning.cue),
   ) ?? false;
@@ -92,7 +96,7 @@ export const isCounted = (phrases: readonly Phrase[], at: number): boolean => {
   );
 };
 
-/** Whether the words form a name only by chance: `a 4` or `hills 2` + `bed`. */
+/** Whether the words form a name only by chance: `a 4`, `A7 50`, `hills 2 bed`. */
 const isChanceName = (
   singles: readonly Phrase[],
   start: number,
@@ -105,10 +109,14 @@ const isChanceName = (
       !before?.names.some(name => name.catalog === 'make')
     );
   }
+  const text = singles
+    .slice(start, end)
+    .map(({ words }) => words[0])
+    .join(' ');
   const unit = meaningOf(next, 'unit');
   return (
     singles[end - 1]?.figure !== undefined &&
-    (singles[end - 2]?.figure !== undefined ||
+    (/\d \d/.test(text) ||
       SCALE.test(next?.words[0] ?? '') ||
       (unit !== undefined && unit.key !== 'priceAED'))
   );
@@ -157,7 +165,10 @@ const spanOf = (
   }
   const names = mistypedNames(parts);
   if (names.length > 0) {
-    return { phrases: [{ ...phrase, names }], cost: COST.mistyped };
+    return {
+      phrases: [{ ...phrase, names, isMistyped: true }],
+      cost: COST.mistyped,
+    };
   }
   return single && { phrases: [single], cost: COST.unknown };
 };
@@ -194,7 +205,8 @@ export const phrasesOf = (tokens: readonly string[]): Phrase[] => {
     for (let at = Math.max(0, end - LONGEST_PHRASE); at < end; at += 1) {
       const [head, span] = [cheapest[at], spanOf(singles, at, end)];
       const toBeat = cheapest[end]?.cost ?? Infinity;
-      if (head && span && head.cost + span.cost < toBeat) {
+      // A tie goes to the split whose earlier phrase is longer.
+      if (head && span && head.cost + span.cost <= toBeat) {
         cheapest[end] = {
           phrases: [...head.phrases, ...span.phrases],
           cost: head.cost + span.cost,

@@ -62,7 +62,8 @@ const GROUNDS: readonly ((name: Name, context: Context) => boolean)[] = [
     isPlain(name) &&
     !taken.has(phrase) &&
     !isCounted(phrases, at) &&
-    (!others.some(isMake) || isCue(phrases[at - 1], 'or', 'and')),
+    (!others.some(other => isMake(other) || phrase.isMistyped) ||
+      isCue(phrases[at - 1], 'or', 'and')),
   // A figure or ordinary word after its make: `mazda 3 or 6`, `honda city`.
   (name, { phrase, phrases, at, taken, others }) => {
     if (!isModel(name) || taken.has(phrase)) {
@@ -82,7 +83,10 @@ const takenNames = (phrases: readonly Phrase[]): Taken => {
   const taken: Taken = new Map();
   for (const holds of GROUNDS) {
     phrases.forEach((phrase, at) => {
-      const cars = phrase.names.filter(name => isMake(name) || isModel(name));
+      // `all models` is no Model S.
+      const cars = meaningOf(phrase, 'label')
+        ? []
+        : phrase.names.filter(name => isMake(name) || isModel(name));
       const others =
         cars.length > 0
           ? [...taken].flatMap(([each, names]) =>

@@ -106,7 +106,9 @@ const isPossible = (quantity: Quantity, key: FieldKey): boolean =>
 
 const readQuantity = (reading: Reading, quantity: Quantity): void => {
   const isProperty = reading.category === 'property';
-  const next = isProperty ? unreadAt(reading, quantity.end) : undefined;
+  const [lowest = 0] = valuesOf(quantity);
+  const isRent = isProperty && lowest >= LOWEST_PRICE.bounded;
+  const next = isRent ? unreadAt(reading, quantity.end) : undefined;
   const ownPeriod = periodOf(next, 'choice') ?? periodOf(next, 'period');
   const key =
     quantity.key ?? (ownPeriod ? 'priceAED' : impliedKey(reading, quantity));

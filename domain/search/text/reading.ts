@@ -29,10 +29,17 @@ export const startReading = (
   digits: {},
 });
 
+const FILTER_KEYS = new Map(
+  CATEGORIES.map(category => [
+    category,
+    new Set(filterFields(category).map(field => field.key)),
+  ]),
+);
+
 /** With no category, only the fields that every category has. */
 export const canFilter = (category: Category | null, key: FieldKey): boolean =>
   (category ? [category] : CATEGORIES).every(each =>
-    filterFields(each).some(field => field.key === key),
+    FILTER_KEYS.get(each)?.has(key),
   );
 
 export const unreadAt = (reading: Reading, at: number): Phrase | undefined => {
