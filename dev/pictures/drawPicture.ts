@@ -5,7 +5,7 @@ import { CAR_VIEWS } from './cars/views';
 import { PROPERTY_VIEWS } from './propertyViews';
 import { roomOf } from './rooms/shell';
 import { sceneOf } from './scenery/light';
-import { svgFile } from './svg';
+import { placed, svgFile, WIDTH } from './svg';
 
 const NAME = /^([a-z]+)-(?:(furnished|bare)|([a-z]+)-([a-z]+))-(\d{1,5})$/;
 
@@ -19,9 +19,12 @@ export const drawPicture = (name: string): string | null => {
   const [, view, furnishing, build, colour, seed] = NAME.exec(name) ?? [];
   const scene = sceneOf(seededRandom(Number(seed)));
   if (furnishing && isKeyOf(PROPERTY_VIEWS, view)) {
-    return svgFile(() =>
-      PROPERTY_VIEWS[view](roomOf(scene, furnishing === 'furnished')),
-    );
+    return svgFile(() => {
+      const art = PROPERTY_VIEWS[view](
+        roomOf(scene, furnishing === 'furnished'),
+      );
+      return scene.random.chance(0.5) ? art : placed(WIDTH, 0, art, -1);
+    });
   }
   if (
     isKeyOf(CAR_VIEWS, view) &&

@@ -43,20 +43,14 @@ const carPictures = (attrs: Attrs, random: Random): string[] => {
 interface Album {
   /** Any of these may come first; a repeat makes it likelier. */
   covers: PropertyView[];
+  furnishedCovers?: PropertyView[];
   views: PropertyView[];
 }
 
 const ROOMS: PropertyView[] = ['living', 'bedroom', 'kitchen'];
 const FLAT: Album = {
-  covers: [
-    'towers',
-    'towers',
-    'midrise',
-    'living',
-    'living',
-    'kitchen',
-    'balcony',
-  ],
+  covers: ['towers', 'towers', 'towers', 'midrise', 'kitchen', 'balcony'],
+  furnishedCovers: ['towers', 'living', 'living', 'bedroom', 'balcony'],
   views: [...ROOMS, 'balcony'],
 };
 const TERRACE: Album = { covers: ['townhouses'], views: ROOMS };
@@ -84,13 +78,10 @@ const propertyPictures = (
   { propertyType = 'apartment', furnishing = 'unfurnished' }: Attrs,
   random: Random,
 ): string[] => {
-  const album = ALBUMS[propertyType];
+  const { covers, furnishedCovers = covers, views } = ALBUMS[propertyType];
   const furnished = furnishing !== 'unfurnished';
-  const cover =
-    album === FLAT && furnished && random.chance(0.2)
-      ? 'bedroom'
-      : random.pick(album.covers);
-  return [...new Set([cover, ...album.views])].map(
+  const cover = random.pick(furnished ? furnishedCovers : covers);
+  return [...new Set([cover, ...views])].map(
     view => `${view}-${furnished ? 'furnished' : 'bare'}`,
   );
 };

@@ -5,7 +5,6 @@ import { framingPalms, shrub } from '../scenery/plants';
 import { road } from '../scenery/terrain';
 import {
   type Art,
-  box,
   CENTRE,
   clipped,
   horizontal,
@@ -65,14 +64,20 @@ const parapet = (x: number, y: number, count: number, colour: string): Art =>
     colour,
   );
 
+const windTower = ({ lit }: Scene, render: string): Art => [
+  rect(0, -130, 96, 132, horizontal(lit(render), darker(lit(render), 0.2))),
+  parapet(0, -130, 4, lit(render)),
+  shape(
+    series(3, index => `M${14 + index * 25} -40v-66q9-16 18 0v66z`),
+    lit('#54392c'),
+  ),
+  line('M-10-88h116M-10-60h116', lit('#7a5238'), 4),
+];
+
 const arabian: House = (scene, render) => {
-  const { lit, random } = scene;
-  const dome = lit(random.pick(['#e2b25e', '#3fa5a8', '#f5ecdc']));
+  const { lit } = scene;
   return [
-    shape(
-      'M516 282C500 206 570 190 598 160v-26h4v26C630 190 700 206 684 282z',
-      horizontal(dome, darker(dome, 0.35)),
-    ),
+    paired(placed(286, 350, windTower(scene, render)), CENTRE),
     paired(
       [
         rect(
@@ -182,11 +187,10 @@ const poolGarden = (scene: Scene, house: Art): Art => {
 
 export const villa = (scene: Scene): Art => {
   const { random } = scene;
-  const front = random.pick([cubist, cubist, arabian, andalusian])(
+  const house = random.pick([cubist, arabian, andalusian])(
     scene,
     random.pick(RENDERS),
   );
-  const house = random.chance(0.5) ? front : placed(WIDTH, 0, front, -1);
   return [
     neighbourhood(scene),
     poolGarden(scene, house),

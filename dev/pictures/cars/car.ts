@@ -1,5 +1,5 @@
 import type { Attrs } from '../../../domain/listing/fields';
-import { mix } from '../colour';
+import { lighter, mix } from '../colour';
 import type { Scene } from '../scenery/light';
 import { type Build, type Profile, PROFILES } from './profiles';
 
@@ -33,6 +33,8 @@ export const ROAD_LEVEL = 640;
 export interface Car {
   profile: Profile;
   paint: string;
+  /** The paint where it faces the sky. */
+  sheen: string;
   rim: string;
   spokes: number;
   leather: string;
@@ -46,6 +48,7 @@ export const carOf = (
   profile: PROFILES[build],
   // Only part of the light's cast, so that a white car is still white at night.
   paint: mix(PAINTS[colour], lit(PAINTS[colour]), 0.25),
+  sheen: lighter(mix(PAINTS[colour], '#c4dcff', 0.12), 0.22),
   rim: random.pick([CHROME, CHROME, '#aab1bd', '#5c6270']),
   spokes: random.pick([5, 6, 7, 10]),
   leather: random.pick(['#b9743f', '#d9c3a0', '#8f2630', '#4a4e5a']),

@@ -33,7 +33,7 @@ const cabin = ({ profile, paint, leather }: Car, light: Light): Art => {
       `M-85 ${belt - 6}L${-roof - 2} ${height - 9}Q${-roof} ${height} 0 ${height}T${roof + 2} ${height - 9}L85 ${belt - 6}z`,
       vertical(darker(paint, 0.15), lighter(paint, 0.2)),
     ),
-    shape(screen, vertical('#090c15', mix('#18233a', light.midSky, 0.5))),
+    shape(screen, vertical('#090c15', mix('#1c3556', light.midSky, 0.3))),
     clipped(screen, [
       paired([
         rect(17, belt - 10, 38, 24, darker(leather, 0.72), 8),
@@ -97,10 +97,7 @@ const nose = (car: Car, light: Light): Art => {
       vertical(darker(paint, 0.45), [paint, 0.45], darker(paint, 0.2)),
     ),
     clipped(outline, [
-      shape(
-        `${brow}V${belt + 5}H-97z`,
-        vertical(paint, lighter(mix(paint, light.horizon, 0.3), 0.25)),
-      ),
+      shape(`${brow}V${belt + 5}H-97z`, vertical(paint, car.sheen)),
       line(brow, '#ffffff77', 0.8),
       rect(
         -97,

@@ -10,7 +10,6 @@ import {
   stamp,
   vertical,
   wash,
-  WIDTH,
 } from '../svg';
 
 const WALLS = [

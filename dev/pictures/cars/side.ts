@@ -21,7 +21,7 @@ export const CLOSE_UP_LEVEL = 730;
 
 // Profiles have y upwards, so the gradients here run from bottom to top.
 
-const panels = ({ profile, paint }: Car, light: Light): Art => {
+const panels = ({ profile, paint, sheen }: Car, light: Light): Art => {
   const {
     length,
     height,
@@ -29,7 +29,6 @@ const panels = ({ profile, paint }: Car, light: Light): Art => {
     sill,
     axles: [front, rear],
   } = profile;
-  const sheen = lighter(mix(paint, light.horizon, 0.25), 0.22);
   const crease = `M0 ${shoulder - 16}Q${front} ${shoulder + 2} ${length * 0.45} ${shoulder}T${length} ${shoulder + 6}`;
   const waist = sill + (shoulder - sill) * 0.42;
   return [
@@ -121,7 +120,7 @@ const glazing = ({ profile }: Car, light: Light): Art => {
     height,
     mirror: [x, belt],
   } = profile;
-  const tint = vertical('#0a0e18', mix('#18233a', light.midSky, 0.45));
+  const tint = vertical('#0a0e18', mix('#1c3556', light.midSky, 0.3));
   return [
     shape(profile.screens + sideGlass, tint),
     clipped(sideGlass, [
@@ -194,7 +193,7 @@ const carBody = (car: Car, light: Light): Art => {
 /** `facing` is 1 for a car that points left, and -1 for right. */
 export const carSide = (car: Car, light: Light, facing: number): Art => {
   const { length } = car.profile;
-  const scale = Math.min(1.85, 830 / length);
+  const scale = Math.min(1.85, 810 / length);
   return placed(
     CENTRE - (facing * scale * length) / 2,
     ROAD_LEVEL,

@@ -19,6 +19,7 @@ import { BRASS, type Decor } from './shell';
 // Each piece stands with the middle of its foot on the origin.
 
 const LINEN = '#f8f3ea';
+const LEAF = '#6f9a4f';
 const IRON = '#25242a';
 
 const padded = (colour: string): string =>
@@ -66,11 +67,9 @@ export const armchair = ({ accent, wood }: Decor): Art =>
 
 export const vase = (colour: string): Art => [
   line('M0-36Q-4-70-22-92M0-36Q4-76 16-102M0-36Q14-60 32-72', '#55763f', 2.5),
-  [
-    [-22, -92],
-    [16, -102],
-    [32, -72],
-  ].map(([x = 0, y = 0]) => oval(x, y, 7, 11, '#6f9a4f')),
+  oval(-22, -92, 7, 11, LEAF),
+  oval(16, -102, 7, 11, LEAF),
+  oval(32, -72, 7, 11, LEAF),
   shape('M-12 0Q-26-22-7-38v-8H7v8Q26-22 12 0z', padded(colour)),
 ];
 
@@ -132,7 +131,7 @@ export const print = ({ fabric, accent }: Decor): Art => [
 ];
 
 export const bed = ({ fabric, accent, wood }: Decor): Art => [
-  shadow(0, -4, 340, 30),
+  shadow(0, -12, 310, 22),
   rect(-200, -320, 400, 190, padded(fabric), 24),
   line('M-120-318v150M-40-318v150M40-318v150M120-318v150', '#0a0b1c26', 3),
   paired([

@@ -135,11 +135,9 @@ const island = ({ decor }: Room): Art => [
   ),
   shape('M350 500H850L900 530H300z', MARBLE),
   shape('M300 530H900V706H882V548H318V706H300z', darker(MARBLE, 0.12)),
-  [
-    [-16, '#f29a2e'],
-    [16, '#9cbf45'],
-    [0, '#f5c63c'],
-  ].map(([x, colour]) => disc(740 + Number(x), 490, 13, String(colour))),
+  disc(724, 490, 13, '#f29a2e'),
+  disc(756, 490, 13, '#9cbf45'),
+  disc(740, 484, 13, '#f5c63c'),
   shape('M698 492h84q-8 26-42 26t-42-26z', '#2b2a30'),
 ];
 

@@ -94,7 +94,7 @@ export const outlook = (scene: Scene): Art =>
   scene.random.pick([creek, creek, bay])(scene);
 
 export const flooring = (colour: string, top = FLOOR): Art => [
-  wash(vertical(colour, darker(colour, 0.45)), top),
+  wash(vertical(colour, darker(colour, 0.28)), top),
   line(
     series(
       21,
@@ -106,7 +106,7 @@ export const flooring = (colour: string, top = FLOOR): Art => [
 ];
 
 export const walls = ({ decor, light }: Room): Art => {
-  const wall = multiply(decor.wall, light.lampsOn ? '#ecd6bc' : '#ffffff');
+  const wall = multiply(decor.wall, light.lampsOn ? '#fbe6cb' : '#ffffff');
   return [
     wash(vertical(wall, darker(wall, 0.14))),
     flooring(decor.floor),
@@ -210,4 +210,4 @@ export const pendant = (x: number, y: number): Art => [
 ];
 
 export const vignette = (): Art =>
-  rect(-250, -220, 1700, 1300, radial(['#0a0b1c00', 0.5], '#0a0b1c88'));
+  rect(-250, -220, 1700, 1300, radial(['#2a140800', 0.6], '#2a140866'));

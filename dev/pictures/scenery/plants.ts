@@ -89,8 +89,8 @@ export const framingPalms = (scene: Scene, y: number): Art => {
   const { random } = scene;
   return [
     palm(scene, random.integer(20, 60), y, -0.75),
-    palm(scene, random.integer(120, 180), y, random.between(0.95, 1.2)),
-    palm(scene, random.integer(1030, 1090), y, -random.between(0.85, 1.15)),
+    palm(scene, random.integer(100, 150), y, random.between(0.95, 1.2)),
+    palm(scene, random.integer(1055, 1100), y, -random.between(0.85, 1.15)),
     palm(scene, random.integer(1140, 1180), y, 0.68),
   ];
 };
