@@ -13,7 +13,7 @@ export const AREAS = {
   'dubai-jumeirah-lake-towers': [25.071, 55.146, 108, 1500],
   'dubai-downtown-dubai': [25.194, 55.276, 165, 2900],
   'dubai-business-bay': [25.184, 55.272, 125, 2050],
-  'dubai-palm-jumeirah': [25.1235, 55.1275, 175, 3900],
+  'dubai-palm-jumeirah': [25.1225, 55.1285, 175, 3900],
   'dubai-dubai-hills-estate': [25.11, 55.255, 115, 2400],
   'dubai-arabian-ranches': [25.053, 55.268, 85, 1900],
   'dubai-town-square': [25.005, 55.295, 72, 1250],
