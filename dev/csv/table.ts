@@ -61,7 +61,9 @@ export const readTable = <Column extends string>(
         ? (Object.fromEntries(
             columns.map(column => [
               column,
-              record[header.indexOf(column)]?.replace(/\s+/g, ' ').trim(),
+              record[header.indexOf(column)]
+                ?.replace(/[\s\p{Cc}]+/gu, ' ')
+                .trim(),
             ]),
           ) as Row<Column>)
         : null,
