@@ -31,10 +31,11 @@ export const weightedQuantile = (
   return below.amount;
 };
 
+/** The ordinary quantile, by which the quartiles of five are the second and fourth. */
 export const quantile = (amounts: readonly number[], share: number): number =>
   weightedQuantile(
     amounts.map(amount => ({ amount, weight: 1 })),
-    share,
+    (0.5 + share * (amounts.length - 1)) / amounts.length,
   );
 
 /** Whole dirhams to three figures, since more would pass for precision. */

@@ -1,15 +1,19 @@
-import type { Source } from '../data/query';
-import { readFirst } from '../data/scan';
+import type { Cursor, Page, Source } from '../data/query';
+import { scan } from '../data/scan';
 import type { ListingCard, ListingFacts } from '../listing/listing';
-import { twinKeys } from '../moderation/hints';
-import { withoutIndex } from '../search/index/card';
+import { type IndexedCard, withoutIndex } from '../search/index/card';
 import { matches } from '../search/matches';
 import { planSearch } from '../search/plan';
+import type { Search } from '../search/search';
+import { repeatFilter } from './repeats';
 import { YARDSTICKS } from './yardsticks';
 
 export const GUIDE_READ_BUDGET = 30;
 
-/** With this many, a wider search isn't worth its round trip. */
+/** For each round trip, the share of the remaining reads that it may spend. */
+const TRIP_SHARES = [0.5, 0.5, 1];
+
+/** With this many, more aren't worth another round trip. */
 const ENOUGH = 10;
 
 /** It has no price, since the wizard asks for a guide before one is typed. */
@@ -18,7 +22,22 @@ export type GuideSubject = Pick<
   'category' | 'emirate' | 'attrs'
 > & { id?: string; ownerId?: string };
 
-/** Other sellers' live listings that are like the subject, each advert once. */
+/** A filter that passes each of other sellers' adverts within the search once. */
+const comparableFilter = (
+  { id = '', ownerId = '', ...facts }: GuideSubject,
+  search: Search,
+  hiddenOwners: readonly string[],
+): ((card: ListingCard) => boolean) => {
+  const isNew = repeatFilter({ ...facts, id, ownerId, title: '', priceAED: 0 });
+  return card =>
+    card.id !== id &&
+    card.ownerId !== ownerId &&
+    !hiddenOwners.includes(card.ownerId) &&
+    matches(search, card) &&
+    isNew(card);
+};
+
+/** Live listings like the subject, from ever wider searches until there are enough. */
 export const readComparables = async (
   source: Source,
   subject: GuideSubject,
@@ -29,36 +48,31 @@ export const readComparables = async (
   if (!widest) {
     return [];
   }
-  const plans = searches.flatMap(search => planSearch(search, 'newest') ?? []);
-  const seen = new Set(
-    twinKeys({ id: '', ownerId: '', title: '', priceAED: 0, ...subject }),
+  const keep = comparableFilter(subject, widest, hiddenOwners);
+  const queries = searches.flatMap(
+    search => planSearch(search, 'newest')?.query ?? [],
   );
   const found: ListingCard[] = [];
   let budget = GUIDE_READ_BUDGET;
+  let query = queries.shift();
+  let after: Cursor | null = null;
 
-  for (const [index, { query }] of plans.entries()) {
-    const cards = await readFirst(
-      source,
-      query,
-      index === plans.length - 1 ? budget : Math.floor(budget / 2),
-    );
-    budget -= Math.max(1, cards.length);
-    for (const card of cards) {
-      const keys = card.index.twins;
-      if (
-        card.id !== subject.id &&
-        card.ownerId !== subject.ownerId &&
-        !hiddenOwners.includes(card.ownerId) &&
-        !keys.some(key => seen.has(key)) &&
-        matches(widest, card)
-      ) {
-        keys.forEach(key => seen.add(key));
-        found.push(withoutIndex(card));
-      }
-    }
-    if (found.length >= ENOUGH) {
+  for (const share of TRIP_SHARES) {
+    if (!query || found.length >= ENOUGH) {
       break;
     }
+    const size = Math.floor(budget * share);
+    const page: Page<IndexedCard> & { reads: number } = await scan(
+      source,
+      query,
+      { after, keep, size, budget: size },
+    );
+    found.push(...page.items.map(withoutIndex));
+    // Firestore bills one read for a query that finds nothing.
+    budget -= Math.max(1, page.reads);
+    // Widen only at a search's end, or one dealer's batch would fill every page.
+    after = page.next;
+    query = after ? query : queries.shift();
   }
   return found;
 };

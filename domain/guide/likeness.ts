@@ -16,18 +16,17 @@ export const likenessOf = (
   subject: Attrs,
   other: Attrs,
 ): Likeness => {
-  let distance = 0;
-  let premium = 0;
-  for (const trait of traits) {
-    const ours = trait.of(subject);
-    const theirs = trait.of(other);
+  const likeness = { distance: 0, priceFactor: 1 };
+  for (const { of, distance = 0, premium = 0 } of traits) {
+    const ours = of(subject);
+    const theirs = of(other);
     if (typeof ours === 'number' && typeof theirs === 'number') {
-      distance += trait.distance * Math.abs(ours - theirs);
-      premium += (trait.premium ?? 0) * (ours - theirs);
+      likeness.distance += distance * Math.abs(ours - theirs);
+      likeness.priceFactor *= Math.exp(premium * (ours - theirs));
     } else if (ours !== theirs) {
       const unknown = ours === undefined || theirs === undefined;
-      distance += trait.distance * (unknown ? UNKNOWN_GAP : 1);
+      likeness.distance += distance * (unknown ? UNKNOWN_GAP : 1);
     }
   }
-  return { distance, priceFactor: Math.exp(premium) };
+  return likeness;
 };

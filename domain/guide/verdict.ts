@@ -1,7 +1,7 @@
 import type { PriceGuide } from './priceGuide';
 
 /** Under this share of the range's low end, a price is too good to be true. */
-const SUSPICIOUS_SHARE = 0.6;
+const SUSPICIOUS_SHARE = 2 / 3;
 
 /** `suspicious` is a hint for moderators, not an accusation to show buyers. */
 export type PriceVerdict = 'suspicious' | 'low' | 'fair' | 'high';

@@ -3,8 +3,9 @@ import type { Attrs } from '../../listing/fields';
 import { emptySearch } from '../../search/search';
 import { around, sameAs, type Yardstick } from './yardstick';
 
+/** A query widens a range to the index's steps, so the first reads one size band. */
 const REACHES = [
-  { rooms: 0, sizeRatio: 1.05 },
+  { rooms: 0, sizeRatio: 1 },
   { rooms: 0, sizeRatio: 1.4 },
   { rooms: 1, sizeRatio: 2 },
 ];
@@ -14,6 +15,13 @@ const periodsLike = ({ rentPeriod }: Attrs): string[] =>
   rentPeriod === 'daily' || rentPeriod === 'weekly'
     ? ['daily', 'weekly']
     : ['monthly', 'yearly'];
+
+const logSize = ({ sizeSqft }: Attrs): number | undefined =>
+  sizeSqft && Math.log(sizeSqft);
+
+/** A home is let by its bedrooms; sales, offices and land go by the square foot. */
+const isPricedBySize = ({ purpose, bedrooms }: Attrs): boolean =>
+  purpose === 'sale' || bedrooms === undefined;
 
 export const PROPERTY_YARDSTICK: Yardstick = {
   searches: attrs => {
@@ -34,18 +42,16 @@ export const PROPERTY_YARDSTICK: Yardstick = {
     }));
   },
   traits: [
-    {
-      of: ({ sizeSqft }) => sizeSqft && Math.log(sizeSqft),
-      distance: 4,
-      premium: 0.5,
-    },
-    { of: ({ bedrooms }) => bedrooms, distance: 1, premium: 0.12 },
-    { of: ({ bathrooms }) => bathrooms, distance: 0.3 },
+    { of: logSize, distance: 8, premium: 0.25 },
+    { of: attrs => (isPricedBySize(attrs) ? logSize(attrs) : 0), premium: 0.6 },
+    { of: ({ bedrooms }) => bedrooms, distance: 2, premium: 0.19 },
+    { of: ({ bathrooms }) => bathrooms, distance: 1, premium: 0.025 },
     {
       of: ({ furnishing }) => furnishing && Number(furnishing === 'furnished'),
-      distance: 0.5,
-      premium: 0.1,
+      distance: 1,
+      premium: 0.12,
     },
-    { of: ({ rentPeriod }) => rentPeriod, distance: 1 },
+    { of: ({ rentPeriod }) => rentPeriod, distance: 2 },
   ],
+  absurdRatio: 8,
 };

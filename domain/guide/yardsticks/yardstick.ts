@@ -6,7 +6,7 @@ import type { Bounds, Search } from '../../search/search';
 export interface Trait {
   of: (attrs: Attrs) => number | string | undefined;
   /** The distance that one unit adds, or any difference if it isn't a number. */
-  distance: number;
+  distance?: number;
   /** What one more unit adds to the logarithm of the price: 0.1 is about 10%. */
   premium?: number;
 }
@@ -19,6 +19,8 @@ export interface Yardstick {
    */
   searches: (attrs: Attrs) => Search[];
   traits: readonly Trait[];
+  /** This many times over or under the median is a slip, or "AED 1, call me". */
+  absurdRatio: number;
 }
 
 export const around = (value: number, reach: number): Bounds => ({
