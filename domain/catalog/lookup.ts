@@ -1,5 +1,6 @@
+import { unique } from '../collections';
 import { foldedWords } from '../search/text/fold';
-import type { CatalogEntry, CatalogName } from './entries';
+import { CATALOG_NAMES, type CatalogEntry, type CatalogName } from './entries';
 import { allNames, exactNames, type Name, nearNames } from './names';
 import { withoutArticles } from './spelling';
 import { indexBy, lazy } from './tables';
@@ -22,10 +23,8 @@ const wordingsOf = (text: string, parent = ''): string[][] => {
   return [...wordings].map(wording => wording.split(' '));
 };
 
-const isCalled = ({ name }: CatalogEntry, words: string[]): boolean =>
-  Object.values(name).some(
-    text => foldedWords(text).join('') === words.join(''),
-  );
+const keysOf = ({ name }: CatalogEntry): string[] =>
+  Object.values(name).map(text => foldedWords(text).join(''));
 
 /** The entry that a whole name or alias means, in either language. */
 export const findEntry = (
@@ -42,64 +41,52 @@ export const findEntry = (
         .map(name => name.entry)
         .filter(entry => !parent || entry.parent === parent);
       if (entries.length > 0) {
-        return entries.find(entry => isCalled(entry, words)) ?? entries[0];
+        return (
+          entries.find(entry => keysOf(entry).includes(words.join(''))) ??
+          entries[0]
+        );
       }
     }
   }
   return undefined;
 };
 
-type Written = Pick<Name, 'key' | 'words'>;
+/** A name as typed from each of its later words on: `marina` for Dubai Marina. */
+const laterKeys = ({ words }: Name): string[] =>
+  words.slice(1).flatMap((_, at) => {
+    const rest = words.slice(at + 1);
+    return [rest.join(''), withoutArticles(rest)];
+  });
 
-/** `|key|` for each name, then ` rest` from each of its later words on. */
-const searchTextOf = (names: readonly Written[]): string =>
-  names
-    .map(({ key, words }) => {
-      const rests = words.slice(1).map((_, index) => words.slice(index + 1));
-      const keys = rests.map(
-        rest => ` ${rest.join('')} ${withoutArticles(rest)}`,
-      );
-      return `|${key}|${keys.join('')}`;
-    })
-    .join('');
-
-const searchTexts = lazy(() => {
-  const byEntry = indexBy(allNames(), name => [name.catalog + name.entry.id]);
-  return new Map(
-    Array.from(byEntry.values(), names => [
-      names[0]?.entry,
-      searchTextOf(names),
-    ]),
-  );
-});
-
-/** A picker may add entries of its own, such as "Other". */
-const searchText = (entry: CatalogEntry): string =>
-  searchTexts().get(entry) ??
-  searchTextOf(
-    Object.values(entry.name)
-      .map(foldedWords)
-      .map(words => ({ key: words.join(''), words })),
-  );
-
-const entriesHolding = (
-  entries: readonly CatalogEntry[],
-  needles: readonly string[],
-): CatalogEntry[] => {
-  const ranks = needles.map((): CatalogEntry[] => []);
-  for (const entry of entries) {
-    const text = searchText(entry);
-    ranks[needles.findIndex(needle => text.includes(needle))]?.push(entry);
-  }
-  return ranks.flat();
-};
+/** Whole names before later words, filed under their first letters. */
+const byStart = lazy(() =>
+  indexBy(
+    [
+      ...allNames(),
+      ...allNames().flatMap(name =>
+        laterKeys(name).map(key => ({ ...name, key })),
+      ),
+    ],
+    ({ catalog, key }) => [
+      `${catalog}:${key.slice(0, 1)}`,
+      `${catalog}:${key.slice(0, 3)}`,
+    ],
+  ),
+);
 
 /** Entries with a name, or else a later word of one, that starts this way. */
 export const entriesStarting = (
-  entries: readonly CatalogEntry[],
+  catalog: CatalogName,
   words: readonly string[],
-): CatalogEntry[] =>
-  entriesHolding(entries, [`|${words.join('')}`, ` ${words.join('')}`]);
+): CatalogEntry[] => {
+  const typed = words.join('');
+  const start = typed.slice(0, typed.length < 3 ? 1 : 3);
+  return unique(
+    (byStart().get(`${catalog}:${start}`) ?? [])
+      .filter(({ key }) => key.startsWith(typed))
+      .map(({ entry }) => entry),
+  );
+};
 
 /** The entries that a picker shows for typed text, best match first. */
 export const filterEntries = (
@@ -110,12 +97,17 @@ export const filterEntries = (
   if (words.length === 0) {
     return [...entries];
   }
-  const among = (names: readonly Name[]): CatalogEntry[] =>
-    entries.filter(entry => names.some(name => name.entry === entry));
-  const found = new Set([
-    ...among(exactNames(words)),
-    ...entriesStarting(entries, words),
-    ...entriesHolding(entries, [withoutArticles(words) || words.join('')]),
+  const offered = new Set(entries);
+  const among = (found: readonly CatalogEntry[]): CatalogEntry[] =>
+    unique(found).filter(entry => offered.has(entry));
+  const part = withoutArticles(words) || words.join('');
+  const found = among([
+    ...exactNames(words).map(name => name.entry),
+    ...CATALOG_NAMES.flatMap(catalog => entriesStarting(catalog, words)),
+    // By the shown names, since a picker may add entries such as "Other".
+    ...entries.filter(entry => keysOf(entry).some(key => key.includes(part))),
   ]);
-  return found.size > 0 ? [...found] : among(nearNames(words));
+  return found.length > 0
+    ? found
+    : among(nearNames(words).map(name => name.entry));
 };

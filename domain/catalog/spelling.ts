@@ -32,6 +32,9 @@ const LATIN_LETTERS = new Map(
   }),
 );
 
+/** Each doubtful letter multiplies the keys. */
+const MOST_SPELT_LETTERS = 4;
+
 /** The Latin keys that a name spelt out in Arabic can mean: `ال اكس 570`. */
 export const speltKeys = (words: readonly string[]): string[] =>
   words.reduce(
@@ -41,7 +44,7 @@ export const speltKeys = (words: readonly string[]): string[] =>
         : (LATIN_LETTERS.get(word) ?? '').split('');
       return letters.flatMap(letter => keys.map(key => key + letter));
     },
-    [''],
+    words.length <= MOST_SPELT_LETTERS ? [''] : [],
   );
 
 const TRIMS: readonly (readonly [RegExp, string])[] = [

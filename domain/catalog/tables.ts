@@ -22,3 +22,20 @@ export const indexBy = <Item>(
   }
   return index;
 };
+
+const MOST_REMEMBERED = 200;
+
+/** Keeps recent answers, since each keystroke asks about the same words again. */
+export const remembering = <Answer extends object>(
+  lookUp: (text: string) => Answer,
+): ((text: string) => Answer) => {
+  const answers = new Map<string, Answer>();
+  return text => {
+    if (answers.size >= MOST_REMEMBERED) {
+      answers.clear();
+    }
+    const answer = answers.get(text) ?? lookUp(text);
+    answers.set(text, answer);
+    return answer;
+  };
+};

@@ -31,7 +31,7 @@ export interface Candidate {
 
 export type Source = CatalogName | 'vocabulary';
 
-const MOST_FROM_CATALOG = 16;
+const MOST_FROM_CATALOG = 12;
 
 /** Each value's first wording in each language. */
 const wordings = lazy(() => {
@@ -66,15 +66,26 @@ const endingsOf = (
 };
 
 /** After `nissan`, only its models; after `sharjah`, only its areas. */
-const fitsHead = (
-  { headMeans }: Typing,
+const entriesFor = (
+  { headMeans, unfinished }: Typing,
   catalog: CatalogName,
-  { parent = '' }: CatalogEntry,
-): boolean => {
+): readonly CatalogEntry[] => {
+  const entries =
+    unfinished.length > 0
+      ? entriesStarting(catalog, unfinished)
+      : catalogEntries(catalog);
+  if (entries.length === 0) {
+    return entries;
+  }
   const { make, model, city, emirate } = headMeans().choices;
   const isCar = catalog === 'make' || catalog === 'model';
-  const named = isCar ? make : (city ?? emirate);
-  return !(isCar && model) && (named?.includes(parent) ?? true);
+  const parents = isCar ? make : (city ?? emirate);
+  if (isCar && model) {
+    return [];
+  }
+  return parents
+    ? entries.filter(({ parent = '' }) => parents.includes(parent))
+    : entries;
 };
 
 export const candidatesFrom = (
@@ -92,9 +103,7 @@ export const candidatesFrom = (
       )
       .map(({ text }) => ({ endings: [text], category }));
   }
-  const entries = entriesStarting(catalogEntries(source), unfinished)
-    .filter(entry => fitsHead(typing, source, entry))
-    .slice(0, MOST_FROM_CATALOG);
+  const entries = entriesFor(typing, source).slice(0, MOST_FROM_CATALOG);
   // A name that shows the typed letters precedes one found by its alias.
   const showing = entries.filter(({ name }) =>
     foldedWords(name[script]).join('').includes(unfinished.join('')),

@@ -78,8 +78,8 @@ export const CUE_WORDS = {
   contains: 'contains|containing|يحتوي|تحتوي|يحتوي على|تحتوي على|فيه|فيها',
   code: 'code|category|letter|كود|رمز|فئة|حرف',
   filler:
-    'a|an|the|of|for|with|by|is|i|im|am|me|my|we|any|per|around|about|only|please|urgent|urgently|cheap|available|direct|wanted|want|want a|want to buy|wtb|need|need a|needed|required|looking|looking for a|searching|seeking|find|show|spec|specification|import|imported|colour|color|transmission|gear|area|hall|uae|class|series|' +
-    'مطلوب|أبحث|أدور|أريد|أبغى|أبي|أبا|محتاج|أحتاج|عن|على|مع|أي|لي|فقط|حوالي|عاجل|رخيص|مميز|مباشر|مواصفات|وارد|لون|قير|جير|صالة|إمارة|كلاس',
+    'a|an|the|of|for|with|by|is|i|im|am|me|my|we|any|per|around|about|only|please|urgent|urgently|cheap|available|direct|wanted|want|want a|want to buy|wtb|need|need a|needed|required|looking|looking for a|searching|seeking|find|show|spec|specification|import|imported|colour|color|transmission|gear|area|hall|uae|for sale|sale|buy|class|series|' +
+    'مطلوب|أبحث|أدور|أريد|أبغى|أبي|أبا|محتاج|أحتاج|عن|على|مع|أي|لي|فقط|حوالي|عاجل|رخيص|مميز|مباشر|مواصفات|وارد|لون|قير|جير|صالة|إمارة|للبيع|شراء|كلاس',
 };
 
 export type Cue = keyof typeof CUE_WORDS;

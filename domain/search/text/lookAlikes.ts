@@ -5,8 +5,8 @@ import { foldedWords, stem } from './fold';
 const LOOK_ALIKES = `
   accept alarm alpina blaze booster captive capture care cater center challenge
   charge charged charter cherry cooker cooler copier copper exceed explore
-  fortune geometric golfer grain hammer lance maria marine maxim meadow mode
-  motel optimal pacific range scarlet serene shortage singer spring sprint
+  fortune geometric glass golfer grain hammer lance maria marine maxim meadow
+  mode motel optimal pacific range scarlet serene shortage singer spring sprint
   starry string tribute
   كاميرا بارتيشن الشرقية
 `;

@@ -1,4 +1,5 @@
 import { exactNames, type Name, nearNames } from '../../catalog/names';
+import { remembering } from '../../catalog/tables';
 import { parseAmount } from '../../input/amount';
 import { type FieldKey, FIELDS } from '../../listing/fields';
 import type { Cue } from './grammar';
@@ -28,6 +29,9 @@ const SCALED_FIGURE =
   /^(?:\d{1,3}(?:\.\d+)? k|\d{1,2}(?:\.\d+)? m|\d\S* \D{3,})$/;
 const SCALE = /^(?:k|thousand|million|الا?ف|مليون|ملايين)$/;
 
+export const textOf = (...phrases: (Phrase | undefined)[]): string =>
+  phrases.map(phrase => phrase?.words.join(' ')).join(' ');
+
 export const meaningOf = <Type extends Meaning['type']>(
   phrase: Pick<Phrase, 'meanings'> | undefined,
   type: Type,
@@ -49,7 +53,7 @@ export const isKnown = ({ names, meanings, figure }: Phrase): boolean =>
   names.length > 0 || meanings.length > 0 || figure !== undefined;
 
 export const isYear = (phrase: Phrase | undefined): boolean =>
-  /^(?:19[5-9]|20[0-3])\d$/.test(phrase?.words.join(' ') ?? '');
+  /^(?:19[5-9]|20[0-3])\d$/.test(textOf(phrase));
 
 export const fitsField = (key: FieldKey, value: number): boolean => {
   const field = FIELDS[key];
@@ -74,7 +78,8 @@ const unprefixed = ([first = '', ...rest]: readonly string[]): string[][] =>
     ...rest,
   ]);
 
-const exactPhrase = (words: readonly string[]): Phrase => {
+const exactPhrase = remembering((text): Phrase => {
+  const words = text.split(' ');
   const readAs = (form: readonly string[]): Phrase => {
     const meanings = meaningsOf(form);
     const figure = figureOf(form) ?? meaningOf({ meanings }, 'figure')?.value;
@@ -84,7 +89,7 @@ const exactPhrase = (words: readonly string[]): Phrase => {
   return isKnown(asTyped)
     ? asTyped
     : (unprefixed(words).map(readAs).find(isKnown) ?? asTyped);
-};
+});
 
 /** Whether this is the unit of the figure before it: `3 غرف وصالة`, `120 m2`. */
 export const isCounted = (phrases: readonly Phrase[], at: number): boolean => {
@@ -109,33 +114,29 @@ const isChanceName = (
       !before?.names.some(name => name.catalog === 'make')
     );
   }
-  const text = singles
-    .slice(start, end)
-    .map(({ words }) => words[0])
-    .join(' ');
   const unit = meaningOf(next, 'unit');
   return (
     singles[end - 1]?.figure !== undefined &&
-    (/\d \d/.test(text) ||
-      SCALE.test(next?.words[0] ?? '') ||
+    (/\d \d/.test(textOf(...singles.slice(start, end))) ||
+      SCALE.test(textOf(next)) ||
       (unit !== undefined && unit.key !== 'priceAED'))
   );
 };
 
+const namesNear = remembering((text): readonly Name[] => {
+  const words = text.split(' ');
+  const forms = isLookAlike(words) ? [] : [words, ...unprefixed(words)];
+  return forms.map(nearNames).find(names => names.length > 0) ?? [];
+});
+
 /** A slip is in a word that means nothing, and adds no word of its own. */
 const mistypedNames = (parts: readonly Phrase[]): readonly Name[] => {
-  const words = parts.flatMap(part => part.words);
   const hasStrayEdge = [parts[0], parts.at(-1)].some(
-    part => meaningOf(part, 'cue') || /^\D$/.test(part?.words[0] ?? ''),
+    part => meaningOf(part, 'cue') || /^\D$/.test(textOf(part)),
   );
-  if (hasStrayEdge || parts.every(isKnown) || isLookAlike(words)) {
-    return [];
-  }
-  return (
-    [words, ...unprefixed(words)]
-      .map(nearNames)
-      .find(names => names.length > 0) ?? []
-  );
+  return hasStrayEdge || parts.every(isKnown)
+    ? []
+    : namesNear(textOf(...parts));
 };
 
 const COST = { exact: 1, mistyped: 2.5, unknown: 3 };
@@ -152,7 +153,11 @@ const spanOf = (
 ): Split | undefined => {
   const parts = singles.slice(start, end);
   const single = parts.length === 1 ? parts[0] : undefined;
-  const phrase = single ?? exactPhrase(parts.flatMap(part => part.words));
+  const phrase = single ?? exactPhrase(textOf(...parts));
+  const names = isKnown(phrase) ? undefined : mistypedNames(parts);
+  if (names?.length === 0) {
+    return single && { phrases: [single], cost: COST.unknown };
+  }
   const isWording = phrase.meanings.length > 0 || phrase.figure !== undefined;
   const isChance = isWording
     ? meaningOf(phrase, 'count') && isCounted(singles, start)
@@ -160,17 +165,9 @@ const spanOf = (
   if (!single && isChance) {
     return undefined;
   }
-  if (isKnown(phrase)) {
-    return { phrases: [phrase], cost: COST.exact };
-  }
-  const names = mistypedNames(parts);
-  if (names.length > 0) {
-    return {
-      phrases: [{ ...phrase, names, isMistyped: true }],
-      cost: COST.mistyped,
-    };
-  }
-  return single && { phrases: [single], cost: COST.unknown };
+  return names
+    ? { phrases: [{ ...phrase, names, isMistyped: true }], cost: COST.mistyped }
+    : { phrases: [phrase], cost: COST.exact };
 };
 
 const SUBJECTS: readonly FieldKey[] = ['propertyType', 'purpose', 'kind'];
@@ -199,7 +196,7 @@ const unlessCancelled = (
  * from the left would read `dubai land cruiser` as Dubailand and a cruiser.
  */
 export const phrasesOf = (tokens: readonly string[]): Phrase[] => {
-  const singles = tokens.map(token => exactPhrase([token]));
+  const singles = tokens.map(exactPhrase);
   const cheapest: Split[] = [{ phrases: [], cost: 0 }];
   for (let end = 1; end <= singles.length; end += 1) {
     for (let at = Math.max(0, end - LONGEST_PHRASE); at < end; at += 1) {
@@ -214,5 +211,11 @@ export const phrasesOf = (tokens: readonly string[]): Phrase[] => {
       }
     }
   }
-  return cheapest.at(-1)?.phrases.map(unlessCancelled) ?? [];
+  // Readers tell phrases apart by identity, so a repeated one needs its own copy.
+  return (
+    cheapest
+      .at(-1)
+      ?.phrases.map(phrase => ({ ...phrase }))
+      .map(unlessCancelled) ?? []
+  );
 };

@@ -1,4 +1,4 @@
-import type { FieldKey } from '../../listing/fields';
+import { type FieldKey, FIELDS } from '../../listing/fields';
 import type { Meaning } from './meanings';
 import { isCue, meaningOf } from './phrases';
 import {
@@ -25,15 +25,20 @@ const FIELD_EVIDENCE: Partial<Record<FieldKey, number>> = {
 const evidenceOf = ({ key, needsContext }: Choice): number =>
   needsContext ? EVIDENCE.none : (FIELD_EVIDENCE[key] ?? EVIDENCE.hint);
 
-/** `villa or townhouse` offers a second type; `villa with office` does not. */
-const isAside = (reading: Reading, { key }: Choice, at: number): boolean => {
-  const previous = reading.phrases[at - 1];
-  return (
-    key === 'propertyType' &&
-    reading.choices[key] !== undefined &&
-    !isCue(previous, 'or', 'and') &&
-    meaningOf(previous, 'choice')?.key !== key
-  );
+/** `villa or townhouse` is two types; `villa with office` and `studio in a building` aren't. */
+const isAside = (
+  { phrases, choices, ranges }: Reading,
+  { key, value }: Choice,
+  at: number,
+): boolean => {
+  const previous = phrases[at - 1];
+  if (key !== 'propertyType' || isCue(previous, 'or', 'and')) {
+    return false;
+  }
+  const isHome = FIELDS.bedrooms.shownWhen?.[key]?.includes(value);
+  return choices[key]
+    ? meaningOf(previous, 'choice')?.key !== key
+    : ranges.bedrooms !== undefined && !isHome;
 };
 
 /** Reads the values of the category's choice fields. */

@@ -1,6 +1,6 @@
 import { EMIRATES } from '../../catalog/emirates';
 import { isKnownPlateCode } from '../../catalog/plateCodes';
-import { isCue, meaningOf, type Phrase } from './phrases';
+import { isCue, meaningOf, type Phrase, textOf } from './phrases';
 import {
   addChoice,
   EVIDENCE,
@@ -19,9 +19,6 @@ const DRIVETRAIN = /^4x[24]$/;
 const CODE = /^(?:[a-z]{1,2}|\d{1,2})$/;
 /** Joined to digits, an X is a mask's and not a code. */
 const CODE_AND_DIGITS = /^([a-z]{1,2}(?= )|[a-wyz]{1,2}) ?(\d{1,5})$/;
-
-const textOf = (phrase: Phrase | undefined): string =>
-  phrase?.words.join(' ') ?? '';
 
 const emirateOf = (phrase: Phrase | undefined): string | undefined =>
   phrase?.names.find(name => name.catalog === 'emirate')?.entry.id;

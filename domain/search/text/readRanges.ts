@@ -1,5 +1,5 @@
 import { entriesOf } from '../../collections';
-import { type FieldKey, FIELDS } from '../../listing/fields';
+import type { FieldKey } from '../../listing/fields';
 import { comparablePrice } from '../../listing/listing';
 import type { Bounds } from '../search';
 import { type Cue, PERIOD_NOUNS } from './grammar';

@@ -93,13 +93,16 @@ const completions = (
   for (let at = first; at < words.length && offered.size === 0; at += 1) {
     const typing = typingAt(words, at, script);
     if (typing.unfinished.length > 0) {
-      const { category: named } = typing.headMeans();
-      const categories = named ? [named] : unique([current, ...CATEGORIES]);
-      const candidates = categories.flatMap(category =>
-        SOURCES[category].flatMap(source =>
-          candidatesFrom(source, typing, category),
-        ),
-      );
+      const candidates = unique([current, ...CATEGORIES])
+        .flatMap(category =>
+          SOURCES[category].flatMap(source =>
+            candidatesFrom(source, typing, category),
+          ),
+        )
+        .filter(
+          ({ category }) =>
+            (typing.headMeans().category ?? category) === category,
+        );
       offer(offered, typing, candidates);
     }
   }

@@ -1,6 +1,8 @@
 import { exactNames } from '../../catalog/names';
+import { remembering } from '../../catalog/tables';
 import { SEARCH_TEXT_LIMIT } from '../search';
 import { fold, partNumbers } from './fold';
+import { meaningsOf } from './meanings';
 
 const STARRED_DIGITS = /\d[\d*×]+\d/g;
 const MOBILE_NUMBER = /\b(?:(?:00)?971[ -]?0?|0)(5\d(?:[ -]?[\dx]){7})\b/g;
@@ -12,9 +14,9 @@ const TOKEN =
   /\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.\d+)?\b|\d+(?:\.\d+)+[a-z0-9]*|[a-z0-9]+|[ء-ي]+|[+<>~]/g;
 
 /** Parts a make from the model that is joined to it: `mazda3`, `bmwx5`. */
-const partMake = (token: string): string[] => {
-  const isName = exactNames([token]).length > 0;
-  for (let at = 2; !isName && at < token.length; at += 1) {
+const partMake = remembering((token): string[] => {
+  const isWord = meaningsOf([token]).length + exactNames([token]).length > 0;
+  for (let at = 2; !isWord && at < token.length; at += 1) {
     const [head, tail] = [token.slice(0, at), token.slice(at)];
     const make = exactNames([head]).find(name => name.catalog === 'make');
     if (
@@ -25,7 +27,7 @@ const partMake = (token: string): string[] => {
     }
   }
   return [token];
-};
+});
 
 /** Folded words, whole figures, the signs + < >, and ~ for a range's dash. */
 export const tokensOf = (text: string): string[] => {
