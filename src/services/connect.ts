@@ -1,0 +1,19 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import type { Backend } from './backend';
+
+// Auth can be initialised again only with the very same persistence.
+const persistence = getReactNativePersistence(createAsyncStorage('auth'));
+
+/** Connects a phone to a Firebase project. The user stays signed in between launches. */
+export const connect = (options: FirebaseOptions, region: string): Backend => {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    db: getFirestore(app),
+    functions: getFunctions(app, region),
+  };
+};
