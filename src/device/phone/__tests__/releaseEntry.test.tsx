@@ -13,7 +13,7 @@ const mockStorage = {
   removeItem: async () => {},
 };
 
-jest.mock('../../../../App', () => ({ App: 'App' }), { virtual: true });
+jest.mock('../../../../App', () => ({ App: 'App' }));
 jest.mock('..', () => ({ phoneDevice: { direction: 'ltr' } }));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () => ({
