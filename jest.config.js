@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@sentry',
   '@shopify',
   '@gorhom',
   '@likashefqet',

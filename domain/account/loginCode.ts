@@ -1,4 +1,6 @@
 import { ensure, type ErrorCode } from '../calls/errors';
+import { checkAll, type CheckedForm, refused } from '../input/checks';
+import { ungrouped } from '../input/text';
 import { DAY, HOUR, type Millis, MINUTE, SECOND } from '../time';
 
 export const CODE_RULES = {
@@ -19,6 +21,19 @@ export interface CodeRecord {
   sends: Millis[];
   misses: Millis[];
 }
+
+/** A slip of the finger shouldn't use up one of the guesses. */
+export const checkCode = (input: {
+  code: string;
+}): CheckedForm<{ code: string }> => {
+  const code = ungrouped(input.code);
+  const isWhole = /^\d+$/.test(code) && code.length === CODE_RULES.digits;
+  return checkAll({
+    code: isWhole
+      ? { value: code }
+      : refused('code-length', { max: CODE_RULES.digits }),
+  });
+};
 
 const within = (
   times: Millis[] | undefined,

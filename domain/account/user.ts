@@ -1,4 +1,4 @@
-import { type Checked, checkText } from '../input/checks';
+import { checkAll, type CheckedForm, checkLine } from '../input/checks';
 import type { Locale } from '../locale';
 import type { Grounds } from '../moderation/verdict';
 import type { NotificationType } from '../notifications/notification';
@@ -75,5 +75,7 @@ export const standingOf = (user: User): Standing => ({
   ownerVerified: user.verification === 'verified',
 });
 
-export const checkName = (text: string): Checked<string> =>
-  checkText(text.replace(/\s+/g, ' '), NAME_LENGTH);
+type Named = Pick<User, 'displayName'>;
+
+export const checkName = ({ displayName }: Named): CheckedForm<Named> =>
+  checkAll({ displayName: checkLine(displayName, NAME_LENGTH) });

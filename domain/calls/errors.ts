@@ -32,6 +32,7 @@ export type ErrorCode =
   | 'number-on-sale'
   | 'category-closed'
   | 'media-missing'
+  | 'upload-failed'
   | 'wrong-status'
   | 'stale-verdict'
   | 'own-item'

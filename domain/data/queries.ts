@@ -92,10 +92,11 @@ export const QUERIES = {
     select('conversations', [has('parties', userId)]),
   unreadChats: (userId: string) =>
     select('conversations', [has('unreadBy', userId)]),
+  // The rules can tell that a query keeps to a user's own chats only by `parties`.
   chatsBetween: (buyerId: string, sellerId: string) =>
     select(
       'conversations',
-      [is('buyerId', buyerId), is('sellerId', sellerId)],
+      [has('parties', buyerId), is('sellerId', sellerId)],
       ['lastMessageAt', 'desc'],
     ),
   messages: (conversationId: string) =>

@@ -13,6 +13,7 @@ export type ProblemCode =
   | 'year-out-of-range'
   | 'fraction-of-fils'
   | 'digits-only'
+  | 'code-length'
   | 'plate-number'
   | 'permit-required'
   | 'city-outside-emirate'
@@ -75,6 +76,9 @@ export const checkText = (
   }
   return text.length < min ? refused('too-short', { min }) : { value: text };
 };
+
+export const checkLine = (raw: string, limits: Limits): Checked<string> =>
+  checkText(raw.replace(/\s+/g, ' '), limits);
 
 /** Takes a number, or the text that someone typed for one. */
 export const checkNumber = (

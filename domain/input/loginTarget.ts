@@ -38,4 +38,4 @@ export const listedForms = (phone: string): string[] => {
 };
 
 export const formatPhone = (phone: string): string =>
-  parsePhoneNumber(phone)?.formatInternational() ?? phone;
+  parsePhoneNumber(phone, { extract: false })?.formatInternational() ?? phone;

@@ -14,6 +14,7 @@ import {
   type Checked,
   type CheckedForm,
   checkInteger,
+  checkLine,
   checkText,
   type Problem,
   refused,
@@ -83,7 +84,7 @@ export const checkListing = (
   const { category } = input;
   const { attrs, problems } = checkAttrs(category, input.attrs, now);
   const checked = checkAll({
-    title: checkText(input.title.replace(/\s+/g, ' '), TITLE_LENGTH),
+    title: checkLine(input.title, TITLE_LENGTH),
     description: checkText(input.description, DESCRIPTION_LENGTH),
     priceAED: checkInteger(input.priceAED, PRICE_FIELD),
     emirate: checkEmirate(input.emirate, attrs.city),

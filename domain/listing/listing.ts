@@ -86,9 +86,14 @@ export interface ListingCard extends ListingFacts, Boosted {
 }
 
 export const fieldValue = <Key extends FieldKey>(
-  { attrs, priceAED, emirate }: ListingFacts,
+  listing: ListingFacts,
   key: Key,
-): FieldValues[Key] => (({ ...attrs, priceAED, emirate }) as FieldValues)[key];
+): FieldValues[Key] =>
+  (
+    (key === 'priceAED' || key === 'emirate'
+      ? listing
+      : listing.attrs) as FieldValues
+  )[key];
 
 /** Whether it can be found, bargained over and boosted. */
 export const isOnMarket = ({

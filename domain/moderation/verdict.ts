@@ -1,4 +1,10 @@
 import { z } from 'zod/v3';
+import {
+  checkAll,
+  type CheckedForm,
+  checkText,
+  refused,
+} from '../input/checks';
 
 export const NOTE_LENGTH = { min: 0, max: 500 };
 
@@ -46,6 +52,18 @@ export const groundsSchema: z.ZodType<Grounds> = z.object({
   reason: z.enum(['other', ...Object.values(REASONS_FOR).flat()]),
   note: z.string().trim().max(NOTE_LENGTH.max),
 });
+
+export const checkGrounds = ({
+  reason,
+  note,
+}: {
+  reason: Reason | null;
+  note: string;
+}): CheckedForm<Grounds> =>
+  checkAll<Grounds>({
+    reason: reason ? { value: reason } : refused('required'),
+    note: checkText(note, NOTE_LENGTH),
+  });
 
 export interface Rejection {
   rejectReason: Reason | null;

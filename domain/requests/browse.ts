@@ -12,8 +12,10 @@ import {
 } from '../data/query';
 import { scan } from '../data/scan';
 import { comparablePrice, type ListingCard } from '../listing/listing';
+import { withoutIndex } from '../search/index/card';
 import { matches } from '../search/matches';
 import { decodeSearch } from '../search/params';
+import { planSearch } from '../search/plan';
 import { emptySearch, type ParsedQuery } from '../search/search';
 import { bucketsOf } from '../search/watch';
 import { ANYWHERE, topicsOf, type WantedRequest } from './request';
@@ -95,6 +97,25 @@ export const fitsRequest = (
 ): boolean =>
   request.ownerId !== listing.ownerId &&
   matches(decodeSearch(request.search), listing);
+
+const OWN_FITS_SHOWN = 5;
+
+/** The newest of a seller's listings that could answer this request. */
+export const listingsFitting = async (
+  source: Source,
+  request: WantedRequest,
+  sellerId: string,
+): Promise<ListingCard[]> => {
+  const plan = planSearch(decodeSearch(request.search), 'newest', sellerId);
+  const page =
+    plan &&
+    (await scan(source, plan.query, {
+      after: null,
+      size: OWN_FITS_SHOWN,
+      keep: card => fitsRequest(request, card),
+    }));
+  return page?.items.map(withoutIndex) ?? [];
+};
 
 /** A page of the live requests that a seller could answer with this listing. */
 export const requestsFitting = async (

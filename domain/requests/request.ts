@@ -7,10 +7,13 @@ import {
   checkAll,
   type CheckedForm,
   checkInteger,
+  checkLine,
   checkText,
+  isMissing,
   refused,
 } from '../input/checks';
 import { CATEGORIES } from '../listing/category';
+import { TITLE_LENGTH } from '../listing/checkListing';
 import { PRICE_FIELD } from '../listing/fields/common';
 import type { Rejection } from '../moderation/verdict';
 import {
@@ -22,7 +25,6 @@ import type { Criteria } from '../search/search';
 import { titleWords } from '../search/text/fold';
 import { type Watch, watchOf } from '../search/watch';
 import type { Millis } from '../time';
-import { TITLE_LENGTH } from '../listing/checkListing';
 
 export const REQUIREMENTS_LENGTH = { min: 0, max: 2000 };
 
@@ -85,10 +87,13 @@ const fullSearch = ({
 export const checkRequest = (
   input: RequestInput,
 ): CheckedForm<RequestContent> => {
-  const min = checkInteger(input.budgetMinAED, { ...PRICE_FIELD, min: 0 });
+  const min = checkInteger(
+    isMissing(input.budgetMinAED) ? 0 : input.budgetMinAED,
+    { ...PRICE_FIELD, min: 0 },
+  );
   const max = checkInteger(input.budgetMaxAED, PRICE_FIELD);
   const checked = checkAll({
-    title: checkText(input.title.replace(/\s+/g, ' '), TITLE_LENGTH),
+    title: checkLine(input.title, TITLE_LENGTH),
     requirements: checkText(input.requirements, REQUIREMENTS_LENGTH),
     budgetMinAED:
       (min.value ?? 0) > (max.value ?? Infinity)
@@ -123,6 +128,9 @@ export const findableBy = ({
     topics: unique([...topicsOf(wanted), ...titleWords(title)]),
   };
 };
+
+export const canCloseRequest = ({ status }: WantedRequest): boolean =>
+  status === 'live' || status === 'pending';
 
 export const canEditRequest = ({ status }: WantedRequest): boolean =>
   status !== 'removed';

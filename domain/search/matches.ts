@@ -36,7 +36,7 @@ export const rangeValue = (
   return typeof value === 'number' ? value : undefined;
 };
 
-const isWithin = (
+export const isWithin = (
   value: number | undefined,
   { min = -Infinity, max = Infinity }: Bounds,
 ): boolean => value !== undefined && value >= min && value <= max;

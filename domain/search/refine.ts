@@ -4,13 +4,11 @@ import type { Category } from '../listing/category';
 import { type Field, type FieldKey, filterFields } from '../listing/fields';
 import { tidySearch } from './params';
 import type { Bounds, DigitRules, Search } from './search';
-import { parseQuery } from './text/parseQuery';
+import { parseQueryIn } from './text/parseQuery';
 
 /** What typed text means, in the category that it names or else the current one. */
-export const searchForText = (text: string, current: Category): Search => {
-  const parsed = parseQuery(text);
-  return tidySearch({ ...parsed, category: parsed.category ?? current });
-};
+export const searchForText = (text: string, current: Category): Search =>
+  tidySearch(parseQueryIn(text, current));
 
 /** Whether listings that fit the search so far can have this field at all. */
 export const canFilterBy = (search: Search, field: Field): boolean =>

@@ -12,7 +12,7 @@ export interface Step {
 }
 
 /** Categories reuse the `s` slots, since every slot costs an index per sort. */
-export const stepsOf = (category: Category): Step[] => {
+const layOut = (category: Category): Step[] => {
   const counts = { p: 0, s: 0 };
   return filterFields(category).flatMap(field => {
     const family = field.key === 'priceAED' ? 'p' : 's';
@@ -24,6 +24,11 @@ export const stepsOf = (category: Category): Step[] => {
     }));
   });
 };
+
+const layouts: Partial<Record<Category, Step[]>> = {};
+
+export const stepsOf = (category: Category): Step[] =>
+  (layouts[category] ??= layOut(category));
 
 export const stepValues = (listing: ListingFacts): Record<string, boolean> =>
   Object.fromEntries(

@@ -7,7 +7,6 @@ import {
 import { accepted, ensure } from '../../../domain/calls/errors';
 import { QUERIES } from '../../../domain/data/queries';
 import { readAll, readFirst } from '../../../domain/data/scan';
-import { checkAll } from '../../../domain/input/checks';
 import { isEmail, listedForms } from '../../../domain/input/loginTarget';
 import { type Handler, type Server, transact } from '../core/server';
 import { redeemCode } from './codes';
@@ -52,9 +51,7 @@ export const register: Handler<'register'> = (
   input,
 ) =>
   transact(server, async work => {
-    const { displayName } = accepted(
-      checkAll({ displayName: checkName(input.displayName) }),
-    );
+    const { displayName } = accepted(checkName(input));
     const user = await work.get('users', id);
     if (user.termsAcceptedAt === null) {
       const member = {

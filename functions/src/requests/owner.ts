@@ -2,6 +2,7 @@ import { standingOf } from '../../../domain/account/user';
 import { accepted, ensure } from '../../../domain/calls/errors';
 import { NOT_REJECTED } from '../../../domain/moderation/verdict';
 import {
+  canCloseRequest,
   canEditRequest,
   checkRequest,
   findableBy,
@@ -85,12 +86,12 @@ export const changeRequest: Handler<'changeRequest'> = (
   { id, move },
 ) =>
   transact(server, async work => {
-    const { status } = await getOwnRequest(work, id, user.id);
+    const request = await getOwnRequest(work, id, user.id);
     if (move === 'delete') {
       work.tx.delete(work.doc('requests', id));
       return;
     }
-    ensure(status === 'live' || status === 'pending', 'wrong-status');
+    ensure(canCloseRequest(request), 'wrong-status');
     work.tx.update(work.doc('requests', id), {
       status: 'closed',
       queuedAt: null,

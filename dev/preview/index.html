@@ -1,0 +1,72 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Baraha</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html {
+        height: 100%;
+        background: #16181f;
+        color-scheme: dark;
+        overflow: hidden;
+      }
+      body {
+        height: 100%;
+        margin: 0;
+        display: flex;
+        justify-content: center;
+        align-items: center;
+        gap: 32px;
+        direction: ltr;
+      }
+      #phone {
+        display: flex;
+        width: 100%;
+        height: 100%;
+        overflow: clip;
+        background: #08090c;
+      }
+      #panel {
+        display: none;
+        width: 340px;
+        height: min(844px, 96%);
+        border: 0;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      /* A covered screen has to keep its size, or its list forgets where it was. */
+      #phone div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      @media (min-width: 820px) {
+        #phone {
+          width: 390px;
+          height: min(844px, 96%);
+          border-radius: 28px;
+          box-shadow: 0 0 0 6px #2a2e39;
+        }
+        #panel {
+          display: block;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <main id="phone"></main>
+    <iframe
+      id="panel"
+      title="Preview panel"
+      src="/panel"
+      loading="lazy"
+    ></iframe>
+    <script src="/bundle/app.js"></script>
+  </body>
+</html>

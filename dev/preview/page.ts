@@ -1,0 +1,19 @@
+import { I18nManager, TextInput } from 'react-native';
+import { FONTS } from '../../src/constants/typography';
+import type { Direction } from '../../src/device/device';
+
+/** Supplies what a phone has and react-native-web lacks, and gives the app's element. */
+export const preparePage = (direction: Direction): HTMLElement => {
+  const isRTL = direction === 'rtl';
+  document.documentElement.lang = isRTL ? 'ar' : 'en';
+  document.documentElement.dir = direction;
+  Object.assign(I18nManager, { isRTL });
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+  });
+
+  for (const font of new Set(Object.values(FONTS).flatMap(Object.values))) {
+    document.fonts.add(new FontFace(font, `url(/fonts/${font}.ttf)`));
+  }
+  return document.getElementById('phone') as HTMLElement;
+};
