@@ -7,6 +7,8 @@ import type { CardEntry, MediaStore, PushGateway } from './providers';
 export interface PictureProps {
   uri: string;
   fit?: 'cover' | 'contain';
+  /** An ID image, which must stay out of the phone's picture cache. */
+  confidential?: boolean;
   /** Read out by screen readers. Without it the picture is decoration. */
   label?: string;
   style?: StyleProp<ViewStyle>;

@@ -1,0 +1,18 @@
+export const reasons = {
+  'poor-photos': 'الصور غير واضحة أو لا تخص المعروض',
+  'wrong-details': 'معلومات خاطئة أو مضللة',
+  'unrealistic-price': 'السعر غير واقعي',
+  duplicate: 'منشور مكرر',
+  'contact-in-text': 'رقم هاتف أو رابط داخل النص',
+  permit: 'تصريح الإعلان مفقود أو غير صالح',
+  prohibited: 'غير مسموح به في براحة',
+  'unreadable-id': 'صورة الهوية غير واضحة',
+  'expired-id': 'الهوية منتهية الصلاحية',
+  'face-mismatch': 'الصورة الشخصية لا تطابق الهوية',
+  scam: 'نصب أو احتيال',
+  gone: 'لم يعد متوفراً',
+  offensive: 'محتوى أو سلوك مسيء',
+  spam: 'رسائل مزعجة',
+  impersonation: 'انتحال شخصية',
+  other: 'سبب آخر',
+};

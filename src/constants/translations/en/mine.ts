@@ -1,0 +1,43 @@
+export const mine = {
+  title: 'My listings',
+  shelves: {
+    pending: 'Pending',
+    live: 'Live',
+    rejected: 'Rejected',
+    ended: 'Sold/Expired',
+  },
+  emptyTitle: 'Nothing here',
+  empty: {
+    pending: 'Listings wait here while a moderator checks them.',
+    live: 'Your approved listings appear here.',
+    rejected: 'Listings that need fixing appear here, with the reason.',
+    ended: 'Sold and expired listings are kept here.',
+  },
+  waiting: 'Waiting for a moderator.',
+  editWaiting: 'Your edit is in review. Buyers still see the approved version.',
+  editRejected: 'Your edit was rejected',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  views_one: '{{figure}} view',
+  views_other: '{{figure}} views',
+  saves_one: '{{figure}} save',
+  saves_other: '{{figure}} saves',
+  fix: 'Fix and resubmit',
+  markSold: 'Mark sold',
+  renew: 'Renew',
+  postSimilar: 'Post similar',
+  delete: 'Delete',
+  ask: {
+    markSold: 'Mark as sold?',
+    delete: 'Delete this listing?',
+  },
+  warn: {
+    markSold: 'It leaves search for good, and any boost ends.',
+    delete: 'This can’t be undone.',
+  },
+  done: {
+    markSold: 'Marked as sold. Mabrook!',
+    renew: 'Renewed for 90 days.',
+    delete: 'Listing deleted.',
+  },
+};

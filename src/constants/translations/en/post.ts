@@ -1,0 +1,71 @@
+export const post = {
+  title: 'Post a listing',
+  editTitle: 'Edit listing',
+  stepOf: 'Step {{step}} of {{total}}',
+  lastLook: 'One last look',
+  steps: {
+    category: 'What are you listing?',
+    details: 'The details',
+    media: 'Photos and video',
+    location: 'Where is it?',
+    price: 'Price and contact',
+    review: 'As buyers will see it',
+  },
+  categories: {
+    property: 'A property',
+    car: 'A car',
+    number: 'A special number',
+  },
+  categoryHints: {
+    property: 'For sale or for rent',
+    car: 'New or used',
+    number: 'A plate or a mobile number',
+  },
+  drafts: 'Drafts on this phone',
+  continueDraft: 'Continue draft',
+  continueEdit: 'Continue editing',
+  discardDraft: 'Discard draft',
+  titleHint:
+    'Arabic or English. Buyers also see a headline in their own language.',
+  descriptionHint: 'Leave out phone numbers and links.',
+  media: {
+    limits:
+      'Up to {{photos}} photos, and {{videos}} videos of {{videoSeconds}} seconds. The first photo is the cover.',
+    useDrawn: 'Use this as the first photo',
+    addPhotos: 'Add photos',
+    takePhoto: 'Take a photo',
+    addVideo: 'Add a video',
+    uploading: 'Uploading',
+    moveUp: 'Move {{name}} earlier',
+    unavailable: 'That couldn’t be opened. Try another photo or video.',
+    deniedTitle: 'Allow camera and photos',
+    deniedBody:
+      'Baraha needs access to add the pictures you choose. You can allow it in Settings.',
+  },
+  pin: 'Map pin',
+  pinHint: 'Tap the map. Anyone can see the pin, so a spot nearby is fine.',
+  useLocation: 'Use my location',
+  location: {
+    denied: 'Location access is off. Tap the map to place the pin yourself.',
+    unavailable:
+      'We couldn’t find your location. Tap the map to place the pin.',
+  },
+  contactMethods: 'How buyers reach you',
+  contactHint: 'Only signed-in users can get your number.',
+  fixFields: 'Some fields need your attention.',
+  fixUploads: 'An upload failed. Retry it',
+  stillUploading: 'Waiting for the uploads to finish…',
+  offlineDraft:
+    'Your draft is saved on this phone. You can submit it once you’re online.',
+  changeNumber: 'Change my number',
+  reviewNotice: 'A moderator checks every listing before it goes live.',
+  editNotice:
+    'A new price, title or photos are reviewed first. A live listing stays as approved until then.',
+  submit: 'Submit for review',
+  saveChanges: 'Save changes',
+  sentTitle: 'Sent for review',
+  sentBody: 'We’ll tell you as soon as a moderator has looked at it.',
+  savedTitle: 'Changes saved',
+  savedBody: 'Buyers can see them now.',
+  alertsPrompt: 'Want an alert when it’s live and when buyers write?',
+};

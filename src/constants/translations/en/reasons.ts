@@ -1,0 +1,18 @@
+export const reasons = {
+  'poor-photos': 'The photos are unclear or not of the item',
+  'wrong-details': 'Wrong or misleading details',
+  'unrealistic-price': 'The price isn’t realistic',
+  duplicate: 'Already posted',
+  'contact-in-text': 'A phone number or link in the text',
+  permit: 'The advert permit is missing or invalid',
+  prohibited: 'Not allowed on Baraha',
+  'unreadable-id': 'The ID can’t be read',
+  'expired-id': 'The ID has expired',
+  'face-mismatch': 'The selfie doesn’t match the ID',
+  scam: 'Scam or fraud',
+  gone: 'No longer available',
+  offensive: 'Offensive or abusive',
+  spam: 'Spam',
+  impersonation: 'Pretending to be someone else',
+  other: 'Another reason',
+};

@@ -1,0 +1,7 @@
+import type { TRANSLATIONS } from '../constants/translations';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof TRANSLATIONS.en };
+  }
+}
