@@ -1,0 +1,97 @@
+import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
+import type { FC, PropsWithChildren, ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, MARGIN, TINTS } from '../../constants/theme';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { Header } from './Header';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+export interface ScreenFrameProps extends PropsWithChildren {
+  /** A title, or a `Header` of the screen's own. */
+  header: string | ReactElement;
+}
+
+const OfflineStrip: FC = () => {
+  const { t } = useTranslation();
+  useAnnouncement(t('common.offline'));
+  return (
+    <Row role="status" style={styles.offline}>
+      <Icon glyph={WifiOffIcon} size={14} color="caution" />
+      <Text type="label" color="caution">
+        {t('common.offline')}
+      </Text>
+    </Row>
+  );
+};
+
+/** Keeps its content clear of the status bar and the keyboard. */
+export const Screen: FC<ScreenFrameProps> = ({ header, children }) => {
+  const { top } = useSafeAreaInsets();
+  const online = useOnline();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: top }]}
+    >
+      {typeof header === 'string' ? <Header title={header} /> : header}
+      {online ? null : <OfflineStrip />}
+      {children}
+    </KeyboardAvoidingView>
+  );
+};
+
+/** A screen's scrolling content, inside the page margins. */
+export const Body: FC<
+  PropsWithChildren<{ gap?: number; ref?: Ref<ScrollView> }>
+> = ({ gap = 18, ...rest }) => (
+  <ScrollView
+    {...rest}
+    tabIndex={0}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={[
+      styles.body,
+      { gap, paddingBottom: useBottomClearance() },
+    ]}
+  />
+);
+
+/** What stays put between the header and the content. */
+export const Pinned: FC<PropsWithChildren> = ({ children }) => (
+  <Column gap={8} style={styles.pinned}>
+    {children}
+  </Column>
+);
+
+export const Footer: FC<PropsWithChildren> = ({ children }) => (
+  <Column
+    gap={8}
+    style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom + 12 }]}
+  >
+    {children}
+  </Column>
+);
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.page },
+  offline: {
+    justifyContent: 'center',
+    padding: 5,
+    marginBottom: 6,
+    backgroundColor: TINTS.caution,
+  },
+  body: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: 6 },
+  pinned: { paddingHorizontal: MARGIN, paddingBottom: 8 },
+  footer: {
+    paddingHorizontal: MARGIN,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: COLORS.line,
+    backgroundColor: COLORS.page,
+  },
+});

@@ -1,0 +1,24 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Listing } from '../../../domain/listing/listing';
+import { usePriceGuide } from '../../hooks/listing/usePriceGuide';
+import { Section } from '../common/Section';
+import { CardStrip } from '../listing/CardStrip';
+import { GuideChart } from './GuideChart';
+
+const SIMILAR_SHOWN = 8;
+
+export const GuideSection: FC<{ listing: Listing }> = ({ listing }) => {
+  const { t } = useTranslation();
+  const guide = usePriceGuide(listing);
+  return guide ? (
+    <>
+      <Section title={t('guide.title')}>
+        <GuideChart guide={guide} priceAED={listing.priceAED} />
+      </Section>
+      <Section title={t('guide.similar')}>
+        <CardStrip cards={guide.comparables.slice(0, SIMILAR_SHOWN)} />
+      </Section>
+    </>
+  ) : null;
+};

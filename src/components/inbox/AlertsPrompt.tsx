@@ -1,0 +1,26 @@
+import BellRingIcon from 'lucide-react-native/icons/bell-ring';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAlertPermission } from '../../hooks/inbox/useAlerts';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Row } from '../common/layout';
+
+/** Our own question before the system's, which can be asked only once. */
+export const AlertsPrompt: FC<{ body: string }> = ({ body }) => {
+  const { t } = useTranslation();
+  const { choice, enable, decline } = useAlertPermission();
+  return choice === 'unasked' ? (
+    <Banner icon={BellRingIcon} body={body}>
+      <Row>
+        <Button small label={t('inbox.enable')} onPress={enable} />
+        <Button
+          small
+          look="plain"
+          label={t('inbox.notNow')}
+          onPress={decline}
+        />
+      </Row>
+    </Banner>
+  ) : null;
+};

@@ -1,0 +1,20 @@
+import BellIcon from 'lucide-react-native/icons/bell';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIntent } from '../../context/IntentContext';
+import { useUnreadNotifications } from '../../hooks/inbox/useUnread';
+import { IconButton } from '../common/IconButton';
+
+export const Bell: FC = () => {
+  const { t } = useTranslation();
+  const perform = useIntent();
+  return (
+    <IconButton
+      glyph={BellIcon}
+      ground="card"
+      label={t('inbox.title')}
+      count={useUnreadNotifications().length}
+      onPress={() => perform({ type: 'open', to: ['Inbox', undefined] })}
+    />
+  );
+};

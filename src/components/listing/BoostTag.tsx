@@ -1,0 +1,24 @@
+import CrownIcon from 'lucide-react-native/icons/crown';
+import SparklesIcon from 'lucide-react-native/icons/sparkles';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { type Boosted, paidTier } from '../../../domain/boost/boost';
+import { Tag } from '../common/Tag';
+
+export const BoostTag: FC<{
+  listing: Boosted;
+  style?: StyleProp<ViewStyle>;
+}> = ({ listing, style }) => {
+  const { t } = useTranslation();
+  const tier = paidTier(listing, Date.now());
+  return tier ? (
+    <Tag
+      solid
+      tone="gold"
+      icon={tier === 'vip' ? CrownIcon : SparklesIcon}
+      label={t(`boost.tiers.${tier}`)}
+      style={style}
+    />
+  ) : null;
+};

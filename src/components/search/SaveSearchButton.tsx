@@ -1,0 +1,28 @@
+import BookmarkIcon from 'lucide-react-native/icons/bookmark';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { encodeSearch } from '../../../domain/search/params';
+import type { Search } from '../../../domain/search/search';
+import { useIntent } from '../../context/IntentContext';
+import { useAction } from '../../hooks/data/useAction';
+import { useSavedSearches } from '../../hooks/search/useSavedSearches';
+import { IconButton } from '../common/IconButton';
+
+export const SaveSearchButton: FC<{ search: Search }> = ({ search }) => {
+  const { t } = useTranslation();
+  const perform = useIntent();
+  const { searches, remove } = useSavedSearches();
+  const save = useAction(() => perform({ type: 'saveSearch', search }));
+  const encoded = encodeSearch(search);
+  const saved = searches.data?.find(other => other.search === encoded);
+  const lit = Boolean(saved) || save.busy;
+  return (
+    <IconButton
+      glyph={BookmarkIcon}
+      filled={lit}
+      color={lit ? 'action' : 'text'}
+      label={t(saved ? 'search.unsave' : 'search.save')}
+      onPress={() => (saved ? remove(saved.id) : save.run())}
+    />
+  );
+};

@@ -1,0 +1,101 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  type InitialState,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type FC, type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { entriesOf } from '../../domain/collections';
+import { Dock } from '../components/home/Dock';
+import { COLORS } from '../constants/theme';
+import { useEnvironment } from '../context/EnvironmentContext';
+import { useAccountListener } from '../hooks/account/useAccount';
+import { useOutboxSender } from '../hooks/chat/useOutbox';
+import { useAlertListener } from '../hooks/inbox/useAlerts';
+import { useUnreadNotifications } from '../hooks/inbox/useUnread';
+import { launchStore } from '../services/storage/stores';
+import { IntentProvider } from './IntentProvider';
+import { linksFor } from './links';
+import type { Routes, TabRoutes } from './routes';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: COLORS.page,
+    card: COLORS.page,
+    primary: COLORS.action,
+  },
+};
+const OWN_HEADERS = { headerShown: false };
+const AT_HOME: InitialState = { routes: [{ name: 'Tabs' }] };
+
+const renderDock = (props: BottomTabBarProps): ReactElement => (
+  <Dock {...props} />
+);
+
+const Tabs: FC = () => (
+  <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={renderDock}>
+    {entriesOf(TAB_SCREENS).map(([name, load]) => (
+      <Tab.Screen key={name} name={name} getComponent={load} />
+    ))}
+  </Tab.Navigator>
+);
+
+/** What runs for a signed-in user, whichever screen is open. */
+const Background: FC = () => {
+  useAccountListener();
+  useUnreadNotifications({ listen: true });
+  useOutboxSender();
+  useAlertListener();
+  return null;
+};
+
+/** The link that launched the app opens once, not again after a sign-out or a crash. */
+let hasLaunched = false;
+
+export const Navigation: FC = () => {
+  const { device, settings } = useEnvironment();
+  const { t } = useTranslation();
+  const [linking] = useState(() => linksFor(settings.linkOrigin));
+  const [initialState] = useState(() => {
+    const state = hasLaunched ? AT_HOME : launchStore().peek()?.resume;
+    hasLaunched = true;
+    return state ?? undefined;
+  });
+  useEffect(() => {
+    void launchStore().update(launch => ({ ...launch, resume: null }));
+  }, []);
+
+  return (
+    <NavigationContainer
+      theme={THEME}
+      direction={device.direction}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <IntentProvider>
+        <Background />
+        <BottomSheetModalProvider>
+          <Stack.Navigator screenOptions={OWN_HEADERS}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {entriesOf(STACK_SCREENS).map(([name, load]) => (
+              <Stack.Screen key={name} name={name} getComponent={load} />
+            ))}
+          </Stack.Navigator>
+        </BottomSheetModalProvider>
+      </IntentProvider>
+    </NavigationContainer>
+  );
+};

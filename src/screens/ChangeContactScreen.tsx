@@ -1,0 +1,23 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContactForm } from '../components/account/ContactForm';
+import { Body, Screen } from '../components/common/Screen';
+import { Text } from '../components/common/Text';
+import type { ScreenProps } from '../navigation/routes';
+
+export const ChangeContactScreen: FC<ScreenProps<'ChangeContact'>> = ({
+  route: {
+    params: { kind },
+  },
+  navigation,
+}) => {
+  const { t } = useTranslation();
+  return (
+    <Screen header={t(`account.targets.${kind}`)}>
+      <Body>
+        <Text color="muted">{t('account.changeContactBody')}</Text>
+        <ContactForm kind={kind} onDone={navigation.goBack} />
+      </Body>
+    </Screen>
+  );
+};
