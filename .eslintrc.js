@@ -43,6 +43,12 @@ module.exports = {
   },
   overrides: [
     {
+      // Nothing type-checks the tests, so this is what finds a missing import.
+      files: TESTS,
+      env: { node: true, browser: true, jest: true, es2021: true },
+      rules: { 'no-undef': 'error' },
+    },
+    {
       files: ['*.ts', '*.tsx'],
       excludedFiles: TESTS,
       rules: {

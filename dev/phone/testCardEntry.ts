@@ -1,6 +1,6 @@
 import { Alert } from 'react-native';
-import type { CardEntry } from '../../src/device/providers';
 import { TEST_CARDS } from '../providers/testCards';
+import { localCardEntry } from '../standIns/cardEntry';
 
 const ask = <Answer>(
   title: string,
@@ -18,19 +18,17 @@ const ask = <Answer>(
   );
 
 /** Android's dialog holds three buttons, so the failures are a second question. */
-export const testCardEntry: CardEntry = {
-  collect: async () => {
-    const { succeed, ...failures } = TEST_CARDS;
-    const choice = await ask('Test card', [
-      ['Cancel', null],
-      ['Fails…', 'fail'],
-      [succeed, 'succeed'],
-    ]);
-    return choice === 'fail'
-      ? ask(
-          'The test card…',
-          Object.entries(failures).map(([token, text]) => [text, token]),
-        )
-      : choice;
-  },
-};
+export const testCardEntry = localCardEntry(async () => {
+  const { succeed, ...failures } = TEST_CARDS;
+  const choice = await ask('Test card', [
+    ['Cancel', null],
+    ['Fails…', 'fail'],
+    [succeed, 'succeed'],
+  ]);
+  return choice === 'fail'
+    ? ask(
+        'The test card…',
+        Object.entries(failures).map(([token, text]) => [text, token]),
+      )
+    : choice;
+});

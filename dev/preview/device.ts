@@ -1,5 +1,6 @@
 import type { Device } from '../../src/device/device';
 import type { Backend } from '../../src/services/backend';
+import { localCardEntry } from '../standIns/cardEntry';
 import { localMediaStore } from '../standIns/mediaStore';
 import { localPushGateway } from '../standIns/pushGateway';
 import { DrawnMap } from './DrawnMap';
@@ -43,6 +44,6 @@ export const browserDevice = (backend: Backend): Device => {
       ask: async () => readSwitch('alerts') === 'allowed',
       show: (_, { title, body }) => handOff(`Alert ${title}: ${body}`),
     }),
-    cardEntry: { collect: async () => readSwitch('card') },
+    cardEntry: localCardEntry(async () => readSwitch('card')),
   };
 };

@@ -111,8 +111,8 @@ export const QUERIES = {
     select('notifications', [is('userId', userId)], NEWEST),
   unreadNotifications: (userId: string) =>
     select('notifications', [is('userId', userId), is('read', false)], NEWEST),
-  notificationsAbout: (refId: string) =>
-    select('notifications', [is('refId', refId)]),
+  notificationsFrom: (fromId: string) =>
+    select('notifications', [is('fromId', fromId)]),
 
   ledger: (userId: string) =>
     select('walletTxns', [is('userId', userId)], NEWEST),

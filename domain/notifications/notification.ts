@@ -49,6 +49,8 @@ export interface Notice {
   code: NoticeCode;
   /** The chat, listing, request or saved search that a tap opens. */
   refId: string;
+  /** Another user whose words it repeats. It is erased along with their account. */
+  fromId?: string;
   params: {
     title?: string;
     preview?: string;

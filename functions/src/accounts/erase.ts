@@ -28,27 +28,36 @@ export const deleteAccount: Handler<'deleteAccount'> = async (
   });
 };
 
-/** Other people's rows repeat the title or the words of what they refer to. */
-const eraseMentions = async (server: Server, id: string): Promise<void> => {
-  for (const query of [
-    QUERIES.notificationsAbout(id),
-    QUERIES.reportsAbout(id),
-  ]) {
-    await forEach(server, query, row =>
-      server.doc(query.collection, row.id).delete(),
-    );
-  }
-};
+/** What goes with no more than a delete. */
+const BELONGINGS = [
+  QUERIES.offersOf,
+  QUERIES.reviewsOf,
+  QUERIES.savedBy,
+  QUERIES.searchesOf,
+  QUERIES.requestsOf,
+  QUERIES.blocksBy,
+  QUERIES.blocksOf,
+  QUERIES.inbox,
+  QUERIES.notificationsFrom,
+  QUERIES.identityChecksOf,
+  QUERIES.reportsBy,
+  QUERIES.reportsAbout,
+  QUERIES.mediaOf,
+];
+
+const eraseReports = (server: Server, targetId: string): Promise<void> =>
+  forEach(server, QUERIES.reportsAbout(targetId), ({ id }) =>
+    server.doc('reports', id).delete(),
+  );
 
 export const eraseUser = async (
   server: Server,
   userId: string,
 ): Promise<void> => {
   await server.auth.deleteUsers([userId]);
-  await eraseMentions(server, userId);
 
   await forEach(server, QUERIES.listingsOf(userId), async ({ id }) => {
-    await eraseMentions(server, id);
+    await eraseReports(server, id);
     await transact(server, async work => {
       const state = await findListing(work, id);
       if (state) {
@@ -56,43 +65,18 @@ export const eraseUser = async (
       }
     });
   });
-  await forEach(server, QUERIES.requestsOf(userId), async ({ id }) => {
-    await eraseMentions(server, id);
-    await server.doc('requests', id).delete();
-  });
+  await forEach(server, QUERIES.requestsOf(userId), ({ id }) =>
+    eraseReports(server, id),
+  );
   // Either side of a chat can hold the person's name or number, so all of it goes.
-  await forEach(server, QUERIES.everyChatOf(userId), async ({ id }) => {
-    await eraseMentions(server, id);
-    await server.db.recursiveDelete(server.doc('conversations', id));
-  });
+  await forEach(server, QUERIES.everyChatOf(userId), ({ id }) =>
+    server.db.recursiveDelete(server.doc('conversations', id)),
+  );
   await forEach(server, QUERIES.reviewsBy(userId), ({ id }) =>
     withdrawReview(server, id),
   );
 
-  const {
-    offersOf,
-    reviewsOf,
-    savedBy,
-    searchesOf,
-    blocksBy,
-    blocksOf,
-    inbox,
-    identityChecksOf,
-    reportsBy,
-    mediaOf,
-  } = QUERIES;
-  for (const owned of [
-    offersOf,
-    reviewsOf,
-    savedBy,
-    searchesOf,
-    blocksBy,
-    blocksOf,
-    inbox,
-    identityChecksOf,
-    reportsBy,
-    mediaOf,
-  ]) {
+  for (const owned of BELONGINGS) {
     const query = owned(userId);
     await forEach(server, query, ({ id }) =>
       server.doc(query.collection, id).delete(),

@@ -92,6 +92,7 @@ export const announcePriceDrop = async (
     await forEach(server, QUERIES.saversOf(listingId), ({ userId }) =>
       alertOnce(server, card, priceAED, {
         userId,
+        fromId: card.ownerId,
         code: 'priceDropped',
         refId: listingId,
         params: { title: card.title, amountAED: priceAED },

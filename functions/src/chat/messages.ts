@@ -30,6 +30,7 @@ export const countMessage = async (
       }
       const notifyRecipient = await prepareCollapsed(work, {
         userId: otherParty(chat, message.senderId),
+        fromId: message.senderId,
         code: 'message',
         refId: conversationId,
         params: { title: chat.listing.title, preview: previewOf(message.text) },

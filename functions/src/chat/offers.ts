@@ -71,6 +71,7 @@ const prepareNotice = (
 ): Promise<() => void> =>
   prepareCollapsed(work, {
     userId: otherParty(chat, actorId),
+    fromId: actorId,
     code,
     refId: chat.id,
     params: { title: chat.listing.title, amountAED },

@@ -35,6 +35,7 @@ export const answerRequest: Handler<'answerRequest'> = (
       });
       notify(work, {
         userId: request.ownerId,
+        fromId: user.id,
         code: 'requestAnswered',
         refId: listingId,
         params: { title: listing.title, amountAED: listing.priceAED },

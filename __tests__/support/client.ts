@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  getFirestore,
+  setLogLevel,
+} from 'firebase/firestore';
+import { HOST, PORTS } from '../../dev/addresses';
+
+// Tests provoke refusals on purpose.
+setLogLevel('silent');
+
+/** The app's side of a project, under its rules, as a guest or as the given user. */
+export const clientOf = (projectId, userId?, port = PORTS.firestore) => {
+  const db = getFirestore(initializeApp({ projectId }, randomUUID()));
+  connectFirestoreEmulator(db, HOST, port, {
+    mockUserToken: userId && { sub: userId },
+  });
+  return {
+    db,
+    auth: {
+      authStateReady: async () => {},
+      currentUser: userId && { uid: userId },
+    },
+  };
+};
+
+export const closeClients = () => Promise.all(getApps().map(deleteApp));
