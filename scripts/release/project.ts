@@ -12,6 +12,9 @@ export const installed = (path: string): string =>
 
 export const run = promisify(execFile);
 
+/** Babel makes many short-lived objects, which a larger nursery collects cheaply. */
+const LARGE_NURSERY = '--max-semi-space-size=128';
+
 export const reactNative = async (
   command: string,
   options: Record<string, string>,
@@ -22,7 +25,7 @@ export const reactNative = async (
   ]);
   await run(
     process.execPath,
-    [installed('react-native/cli.js'), command, ...flags],
+    [LARGE_NURSERY, installed('react-native/cli.js'), command, ...flags],
     { cwd: ROOT },
   );
 };
