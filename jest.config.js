@@ -8,7 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify',
   '@gorhom',
   '@likashefqet',
-  'lucide-react-native',
+  '@notifee',
   'firebase',
   '@firebase',
   're2js',
@@ -34,6 +34,10 @@ module.exports = {
       testEnvironmentOptions: {
         customExportConditions: ['node', 'require', 'react-native'],
       },
+      moduleNameMapper: {
+        '^lucide-react-native/icons/':
+          '<rootDir>/__tests__/app/support/glyph.ts',
+      },
       transform: { ...reactNative.transform, '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
@@ -41,6 +45,7 @@ module.exports = {
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
+        '<rootDir>/__tests__/app/support/nativeModules.ts',
       ],
     },
     {

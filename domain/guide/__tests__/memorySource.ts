@@ -29,10 +29,14 @@ const passes = (value: unknown, [, operator, wanted]: Filter): boolean =>
     ? isAmong(value, wanted)
     : Array.isArray(value) && value.some(held => isAmong(held, wanted));
 
+/** Null sorts before every number. */
+const rankOf = (value: unknown): number =>
+  value === null ? -Infinity : (value as number);
+
 /** Compares as far as the shorter cursor goes, so a bound can stand as one. */
 const compare = (order: Order[], a: Cursor, b: Cursor): number => {
   for (const [index, [, direction]] of order.entries()) {
-    const [left, right] = [a[index], b[index]] as [number, number];
+    const [left, right] = [rankOf(a[index]), rankOf(b[index])];
     if (left < right || left > right) {
       return left < right === (direction === 'asc') ? -1 : 1;
     }
