@@ -1,13 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PinMap } from '../PinMap';
 
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  PROVIDER_GOOGLE: 'google',
-}));
-
 const DUBAI = { lat: 25.2, lng: 55.27 };
 const AJMAN = { lat: 25.4, lng: 55.51 };
 const AT_AJMAN = { latitude: 25.4, longitude: 55.51 };

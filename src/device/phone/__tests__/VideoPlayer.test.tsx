@@ -1,8 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { VideoPlayer } from '../VideoPlayer';
 
-jest.mock('react-native-video', () => 'Video');
-
 const uri = 'https://media.invalid/tour.mp4';
 
 test('plays with controls, and pauses without loading the video again', () => {
