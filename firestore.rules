@@ -167,6 +167,7 @@ service cloud.firestore {
 
       allow get: if isBuyer();
       allow read: if request.auth.uid in resource.data.parties;
+      allow list: if request.auth.uid in resource.data.unreadBy;
 
       // A read mark names the last message, so it can't wipe out a newer one's count.
       allow update: if request.auth.uid in resource.data.parties

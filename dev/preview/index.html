@@ -3,6 +3,11 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- After a lost connection, Firestore's client would probe a Google host. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self' 'unsafe-inline' http://127.0.0.1:* blob: data:"
+    />
     <title>Baraha</title>
     <link rel="icon" href="data:," />
     <style>
@@ -67,6 +72,10 @@
       src="/panel"
       loading="lazy"
     ></iframe>
+    <!-- With this present, NetInfo misses the browser's "online" event. -->
+    <script>
+      delete Navigator.prototype.connection;
+    </script>
     <script src="/bundle/app.js"></script>
   </body>
 </html>

@@ -15,5 +15,22 @@ export const preparePage = (direction: Direction): HTMLElement => {
   for (const font of new Set(Object.values(FONTS).flatMap(Object.values))) {
     document.fonts.add(new FontFace(font, `url(/fonts/${font}.ttf)`));
   }
-  return document.getElementById('phone') as HTMLElement;
+  // On a phone, what is hidden from a screen reader can't take focus either.
+  const phone = document.getElementById('phone') as HTMLElement;
+  const refresh = (): void => {
+    phone
+      .querySelectorAll<HTMLElement>('[inert]:not([aria-hidden=true])')
+      .forEach(element => (element.inert = false));
+    phone
+      .querySelectorAll<HTMLElement>(
+        '[aria-hidden=true]:not([inert]):has([tabindex])',
+      )
+      .forEach(element => (element.inert = true));
+  };
+  new MutationObserver(refresh).observe(phone, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['aria-hidden'],
+  });
+  return phone;
 };

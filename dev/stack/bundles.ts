@@ -23,7 +23,7 @@ const worklets = (): esbuild.Plugin => {
     const result = await transformAsync(source, {
       filename,
       configFile: false,
-      parserOpts: { plugins: ['jsx'] },
+      parserOpts: { plugins: ['jsx', 'typescript'] },
       plugins: [
         [
           'react-native-worklets/plugin',
@@ -31,7 +31,7 @@ const worklets = (): esbuild.Plugin => {
         ],
       ],
     });
-    return { contents: result?.code ?? source, loader: 'jsx' };
+    return { contents: result?.code ?? source, loader: 'tsx' };
   };
   return {
     name: 'worklets',
@@ -43,6 +43,21 @@ const worklets = (): esbuild.Plugin => {
         return done.get(file.path);
       }),
   };
+};
+
+/** Its prebuilt files hold worklets in an older format, so take the entry that phones do. */
+const carouselSource: esbuild.Plugin = {
+  name: 'carousel-source',
+  setup: build =>
+    build.onResolve(
+      { filter: /^react-native-reanimated-carousel$/ },
+      library => {
+        const manifest = require.resolve(`${library.path}/package.json`);
+        return {
+          path: path.resolve(manifest, '..', require(manifest)['react-native']),
+        };
+      },
+    ),
 };
 
 export const previewBundle = (minify: boolean): esbuild.BuildOptions => ({
@@ -64,7 +79,7 @@ export const previewBundle = (minify: boolean): esbuild.BuildOptions => ({
     'process.env.NODE_ENV': minify ? '"production"' : '"development"',
   },
   banner: { js: 'var process = { env: {} };' },
-  plugins: [worklets()],
+  plugins: [carouselSource, worklets()],
 });
 
 export const functionsBundle = (): esbuild.BuildOptions => {

@@ -47,5 +47,11 @@ export const chromiumOptions = (): {
       'Chromium is needed: put `chromium` on PATH, or set CHROMIUM_PATH.',
     );
   }
-  return { executablePath, args: ['--disable-background-networking'] };
+  return {
+    executablePath,
+    args: [
+      '--disable-background-networking',
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+    ],
+  };
 };

@@ -56,6 +56,11 @@ export const newUser = (id: string, now: Millis): User => ({
   createdAt: now,
 });
 
+/** Whether someone has finished registering. */
+export const isMember = (
+  user: User | null | undefined,
+): user is User & { termsAcceptedAt: Millis } => Boolean(user?.termsAcceptedAt);
+
 export const profileOf = (user: User, rating: Rating = NO_RATING): Profile => ({
   ...rating,
   id: user.id,

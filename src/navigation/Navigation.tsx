@@ -18,7 +18,7 @@ import { useEnvironment } from '../context/EnvironmentContext';
 import { useAccountListener } from '../hooks/account/useAccount';
 import { useOutboxSender } from '../hooks/chat/useOutbox';
 import { useAlertListener } from '../hooks/inbox/useAlerts';
-import { useUnreadNotifications } from '../hooks/inbox/useUnread';
+import { useNewsRefresh } from '../hooks/inbox/useNewsRefresh';
 import { launchStore } from '../services/storage/stores';
 import { IntentProvider } from './IntentProvider';
 import { linksFor } from './links';
@@ -55,7 +55,7 @@ const Tabs: FC = () => (
 /** What runs for a signed-in user, whichever screen is open. */
 const Background: FC = () => {
   useAccountListener();
-  useUnreadNotifications({ listen: true });
+  useNewsRefresh();
   useOutboxSender();
   useAlertListener();
   return null;

@@ -12,6 +12,7 @@ import { Loaded } from '../components/common/Loaded';
 import { Body, Screen } from '../components/common/Screen';
 import { BoostCheckout } from '../components/wallet/BoostCheckout';
 import { useWording } from '../context/LocaleContext';
+import { LISTING_TOPICS } from '../hooks/data/loadable';
 import { useLiveDoc } from '../hooks/data/useLive';
 import { useGo } from '../hooks/useGo';
 import { useBoostPackages } from '../hooks/wallet/useBoostPackages';
@@ -22,7 +23,7 @@ const BoostFlow: FC<{ user: User; listing: Listing }> = ({ user, listing }) => {
   const { t, format } = useWording();
   const go = useGo();
   const packages = useBoostPackages();
-  const payment = usePayment(`boost/${listing.id}`);
+  const payment = usePayment(`boost/${listing.id}`, LISTING_TOPICS);
   const { phase } = payment;
   const done = <Button label={t('common.done')} onPress={go.back} />;
 

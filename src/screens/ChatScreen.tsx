@@ -2,7 +2,7 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { User } from '../../domain/account/user';
+import { isMember, type User } from '../../domain/account/user';
 import { MembersOnly } from '../components/account/MembersOnly';
 import { Composer } from '../components/chat/Composer';
 import { PinnedListing } from '../components/chat/PinnedListing';
@@ -64,7 +64,7 @@ const ChatRoom: FC<{ id: string; user: User }> = ({ id, user }) => {
 export const ChatScreen: FC<ScreenProps<'Chat'>> = ({ route }) => {
   const { t } = useTranslation();
   const account = useAccount();
-  return account?.termsAcceptedAt ? (
+  return isMember(account) ? (
     <ChatRoom id={route.params.id} user={account} />
   ) : (
     <Screen header={t('home.tabs.Chats')}>

@@ -10,6 +10,7 @@ import TagsIcon from 'lucide-react-native/icons/tags';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { FC } from 'react';
+import { isMember } from '../../domain/account/user';
 import { SuspensionBanner } from '../components/account/SuspensionBanner';
 import { Button } from '../components/common/Button';
 import { Header } from '../components/common/Header';
@@ -23,7 +24,7 @@ import { useEnvironment } from '../context/EnvironmentContext';
 import { useIntent } from '../context/IntentContext';
 import { useWording } from '../context/LocaleContext';
 import { useUserId } from '../context/SessionContext';
-import { useAccount, useIsMember } from '../hooks/account/useAccount';
+import { useAccount } from '../hooks/account/useAccount';
 import { useSignOut } from '../hooks/account/useSignOut';
 import { useUnreadNotifications } from '../hooks/inbox/useUnread';
 import { useGo } from '../hooks/useGo';
@@ -36,7 +37,7 @@ export const MoreScreen: FC = () => {
   const perform = useIntent();
   const signOut = useSignOut();
   const account = useAccount();
-  const isMember = useIsMember();
+
   const unread = useUnreadNotifications().length;
   const signedIn = useUserId() !== null;
   const opening =
@@ -54,7 +55,7 @@ export const MoreScreen: FC = () => {
     >
       <Body>
         <SuspensionBanner />
-        {account && isMember ? (
+        {isMember(account) ? (
           <PersonCard userId={account.id} />
         ) : (
           <Panel>
@@ -119,7 +120,7 @@ export const MoreScreen: FC = () => {
                 : undefined,
               onPress: opening('VerifyIdentity', undefined),
             },
-            isMember && {
+            isMember(account) && {
               label: t('account.title'),
               icon: UserRoundIcon,
               onPress: () => go.to('Account'),

@@ -1,5 +1,6 @@
 import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isMember } from '../../domain/account/user';
 import { idSchema } from '../../domain/calls/call';
 import { blankDraft } from '../../domain/listing/draft';
 import { MembersOnly } from '../components/account/MembersOnly';
@@ -23,7 +24,7 @@ export const PostScreen: FC<ScreenProps<'Post'>> = ({ route, navigation }) => {
     }
   }, [draftId, navigation]);
 
-  if (!account?.termsAcceptedAt || !drafts || !draftId) {
+  if (!isMember(account) || !drafts || !draftId) {
     return (
       <Screen header={t('post.title')}>
         <MembersOnly>{() => null}</MembersOnly>

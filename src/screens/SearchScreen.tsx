@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import SearchIcon from 'lucide-react-native/icons/search';
-import { type FC, useState } from 'react';
+import { type FC, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { checkText } from '../../domain/input/checks';
 import { isBlank } from '../../domain/input/text';
@@ -24,6 +24,8 @@ import type { RecentSearch } from '../services/storage/stores';
 import { isolate } from '../utils/bidi';
 import { searchText } from '../utils/describeSearch';
 
+const WARM_UP_AFTER = 350;
+
 export const SearchScreen: FC<ScreenProps<'Search'>> = ({
   route: { params },
   navigation,
@@ -35,6 +37,12 @@ export const SearchScreen: FC<ScreenProps<'Search'>> = ({
   const [category, setCategory] = useState(params.category);
   const { problem } = checkText(text, { min: 0, max: SEARCH_TEXT_LIMIT });
   const typing = !isBlank(text);
+
+  // The first suggestion builds the vocabulary, which is best done before a key is pressed.
+  useEffect(() => {
+    const timer = setTimeout(() => suggest('a', locale, 'car'), WARM_UP_AFTER);
+    return () => clearTimeout(timer);
+  }, [locale]);
 
   const open = (search: RecentSearch): void => {
     if (!isBlank(search.text)) {

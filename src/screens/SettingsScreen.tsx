@@ -4,7 +4,7 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { User } from '../../domain/account/user';
+import { isMember, type User } from '../../domain/account/user';
 import { toggled } from '../../domain/collections';
 import { NOTIFICATION_TYPES } from '../../domain/notifications/notification';
 import { LanguageField } from '../components/account/LanguageField';
@@ -68,7 +68,7 @@ export const SettingsScreen: FC = () => {
     <Screen header={t('more.settings')}>
       <Body>
         <LanguageField />
-        {account?.termsAcceptedAt ? (
+        {isMember(account) ? (
           <>
             <AlertSettings user={account} />
             <Menu

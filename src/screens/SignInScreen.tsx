@@ -1,5 +1,6 @@
 import { type FC, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isMember } from '../../domain/account/user';
 import { CodeForm } from '../components/account/CodeForm';
 import { Registration } from '../components/account/Registration';
 import { Header } from '../components/common/Header';
@@ -10,7 +11,7 @@ import { Skeleton } from '../components/common/Skeleton';
 import { Text } from '../components/common/Text';
 import { useEnvironment } from '../context/EnvironmentContext';
 import { useIntent } from '../context/IntentContext';
-import { useAccount, useIsMember } from '../hooks/account/useAccount';
+import { useAccount } from '../hooks/account/useAccount';
 import { useCodeFlow } from '../hooks/account/useCodeFlow';
 import type { ScreenProps } from '../navigation/routes';
 import { signInWithCode } from '../services/account/auth';
@@ -22,7 +23,7 @@ export const SignInScreen: FC<ScreenProps<'SignIn'>> = ({
   const { backend } = useEnvironment();
   const { t } = useTranslation();
   const account = useAccount();
-  const isMember = useIsMember();
+  const isDone = isMember(account);
   const perform = useIntent();
   const flow = useCodeFlow(proof => signInWithCode(backend, proof));
 
@@ -33,10 +34,10 @@ export const SignInScreen: FC<ScreenProps<'SignIn'>> = ({
     }
   });
   useEffect(() => {
-    if (isMember) {
+    if (isDone) {
       resume();
     }
-  }, [isMember]);
+  }, [isDone]);
 
   return (
     <Screen
@@ -62,10 +63,10 @@ export const SignInScreen: FC<ScreenProps<'SignIn'>> = ({
             />
           </>
         ) : null}
-        {account === undefined || isMember ? (
+        {account === undefined || isDone ? (
           <Skeleton heights={[70, 70]} />
         ) : null}
-        {account && !isMember ? (
+        {account && !isDone ? (
           <Registration
             name={params?.name ?? ''}
             onNameChange={name => navigation.setParams({ name })}

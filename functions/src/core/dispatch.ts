@@ -1,4 +1,4 @@
-import type { User } from '../../../domain/account/user';
+import { isMember, type User } from '../../../domain/account/user';
 import type { Access } from '../../../domain/calls/call';
 import {
   type CallName,
@@ -29,7 +29,7 @@ const admit = async (
   const user = userId && (await server.doc('users', userId).get()).data();
   ensure(user, 'sign-in-required');
   if (access !== 'account') {
-    ensure(user.termsAcceptedAt !== null, 'sign-in-required');
+    ensure(isMember(user), 'sign-in-required');
     ensure(!user.suspension, 'suspended');
     ensure(access === 'member' || user.role === 'moderator', 'not-allowed');
   }

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { User } from '../../../domain/account/user';
+import { isMember, type User } from '../../../domain/account/user';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useGo } from '../../hooks/useGo';
 import { Button } from '../common/Button';
@@ -39,7 +39,7 @@ export const MembersOnly: FC<MembersOnlyProps> = ({
 }) => {
   const { t } = useTranslation();
   const account = useAccount();
-  if (account?.termsAcceptedAt) {
+  if (isMember(account)) {
     return children(account);
   }
   return (

@@ -23,7 +23,7 @@ export const Banner: FC<BannerProps> = ({
 }) => (
   <Row gap={10} style={[styles.banner, { backgroundColor: TINTS[tone] }]}>
     <Icon glyph={icon} size={18} color={tone} />
-    <Column grow gap={4}>
+    <Column grow gap={6}>
       {title ? (
         <Text type="label" color={tone === 'muted' ? 'text' : tone}>
           {title}

@@ -22,7 +22,7 @@ export const Fade = memo<FadeProps>(({ color, from }) => {
               stopColor={color}
               stopOpacity={0.72}
             />
-            <Stop offset={1} stopColor={color} stopOpacity={0.96} />
+            <Stop offset={1} stopColor={color} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />

@@ -20,8 +20,12 @@ export interface GalleryProps {
 }
 
 /** A video loads only once it is asked for, and stops when it is out of sight. */
-const VideoPage: FC<{ url: string; current: boolean }> = ({ url, current }) => {
-  const { VideoPlayer } = useEnvironment().device;
+const VideoPage: FC<{ url: string; poster?: string; current: boolean }> = ({
+  url,
+  poster,
+  current,
+}) => {
+  const { Picture, VideoPlayer } = useEnvironment().device;
   const { t } = useTranslation();
   const focused = useIsFocused();
   const [started, setStarted] = useState(false);
@@ -34,6 +38,7 @@ const VideoPage: FC<{ url: string; current: boolean }> = ({ url, current }) => {
     />
   ) : (
     <View style={[styles.page, CENTRED]}>
+      {poster ? <Picture uri={poster} style={styles.poster} /> : null}
       <Button
         icon={PlayIcon}
         label={t('listing.playVideo')}
@@ -67,7 +72,9 @@ export const Gallery: FC<GalleryProps> = ({ facts, media, drawnCover }) => {
           );
         }
         if (item.type === 'video') {
-          return <VideoPage url={item.url} current={current} />;
+          return (
+            <VideoPage url={item.url} poster={urls[0]} current={current} />
+          );
         }
         const index = photos.indexOf(item);
         return (
@@ -92,4 +99,5 @@ const styles = StyleSheet.create({
   },
   low: { aspectRatio: 16 / 9 },
   page: { flex: 1 },
+  poster: { position: 'absolute', inset: 0, opacity: 0.4 },
 });

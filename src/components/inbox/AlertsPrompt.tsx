@@ -12,7 +12,7 @@ export const AlertsPrompt: FC<{ body: string }> = ({ body }) => {
   const { choice, enable, decline } = useAlertPermission();
   return choice === 'unasked' ? (
     <Banner icon={BellRingIcon} body={body}>
-      <Row>
+      <Row wrap>
         <Button small label={t('inbox.enable')} onPress={enable} />
         <Button
           small

@@ -26,7 +26,7 @@ export const Cover: FC<CoverProps> = ({ card, underText, style }) => {
       {card.category !== 'number' && card.coverUrl ? (
         <Picture uri={card.coverUrl} style={StyleSheet.absoluteFill} />
       ) : null}
-      {underText ? <Fade color={COLORS.page} from={0.48} /> : null}
+      {underText ? <Fade color={COLORS.page} from={0.6} /> : null}
     </View>
   );
 };
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     inset: 0,
     backgroundColor: PLATE_COLORS.glow,
   },
-  raised: { paddingBottom: 56 },
+  raised: { paddingBottom: 16 },
 });

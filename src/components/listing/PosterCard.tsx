@@ -42,9 +42,13 @@ export const PosterCard = memo<PosterCardProps>(({ card, onPress, still }) => {
         onPress={onPress ?? (() => open(card))}
         style={styles.face}
       >
-        <Cover card={card} underText style={StyleSheet.absoluteFill} />
+        <Cover
+          card={card}
+          underText
+          style={[styles.photo, onPress ? styles.stretched : styles.wide]}
+        />
         <BoostTag listing={card} style={styles.tag} />
-        <Text type="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text type="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {headline(wording, card)}
         </Text>
         <Text type="caption" own numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -79,14 +83,13 @@ const styles = StyleSheet.create({
     borderColor: COLORS.gold,
     backgroundColor: COLORS.page,
   },
-  inList: { aspectRatio: 16 / 11, borderRadius: RADIUS.large },
+  inList: { borderRadius: RADIUS.large },
+  // The words start over the photo's faded foot.
+  photo: { marginHorizontal: -16, marginBottom: -52 },
+  wide: { aspectRatio: 16 / 11 },
+  stretched: { flex: 1 },
   filling: { flex: 1, borderRadius: RADIUS.hero },
-  face: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    paddingHorizontal: 16,
-    paddingBottom: 12,
-  },
+  face: { flexGrow: 1, paddingHorizontal: 16, paddingBottom: 12 },
   tag: { position: 'absolute', top: 14, start: 14 },
   heart: { position: 'absolute', top: 10, end: 10 },
 });

@@ -53,7 +53,7 @@ export const MediaTile: FC<MediaTileProps> = ({ item, position, uploads }) => {
       {thumbnail ? (
         <Picture uri={thumbnail} label={name} style={StyleSheet.absoluteFill} />
       ) : null}
-      {item.type === 'video' ? (
+      {item.type === 'video' && item.url ? (
         <Tag
           solid
           tone="action"

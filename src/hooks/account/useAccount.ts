@@ -1,6 +1,10 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { Profile, User } from '../../../domain/account/user';
+import {
+  isMember,
+  type Profile,
+  type User,
+} from '../../../domain/account/user';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWording } from '../../context/LocaleContext';
@@ -16,8 +20,7 @@ export const useAccountListener = (): void => {
   const { backend } = useEnvironment();
   const { locale } = useWording();
   const user = useLiveDoc('users', useUserId()).data;
-  const outdatedId =
-    user?.termsAcceptedAt && user.locale !== locale ? user.id : null;
+  const outdatedId = isMember(user) && user.locale !== locale ? user.id : null;
 
   useEffect(() => {
     if (outdatedId) {
@@ -33,14 +36,6 @@ export const useAccount = (): User | null | undefined => {
   const user = useCached<User | null>(['users', userId]);
   return userId ? user : null;
 };
-
-/** Whether someone is signed in and has finished registering. */
-export const useIsMember = (): boolean =>
-  useQuery({
-    queryKey: ['users', useUserId()],
-    queryFn: skipToken,
-    select: (user: User | null) => Boolean(user?.termsAcceptedAt),
-  }).data ?? false;
 
 export const useSetPreferences = (): ((
   preferences: Preferences,

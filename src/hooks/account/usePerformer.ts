@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { isMember } from '../../../domain/account/user';
 import { chatId } from '../../../domain/chat/chat';
 import { formatPhone } from '../../../domain/input/loginTarget';
 import { useEnvironment } from '../../context/EnvironmentContext';
@@ -13,7 +14,6 @@ import { leftToRight } from '../../utils/bidi';
 import { useSetId } from '../data/useIdSet';
 import { useGo } from '../useGo';
 import { BLOCKED_USERS, SAVED_LISTINGS } from './idSets';
-import { useIsMember } from './useAccount';
 
 /** What stands behind `useIntent`. */
 export const usePerformer = (): Perform => {
@@ -23,7 +23,7 @@ export const usePerformer = (): Perform => {
   const queryClient = useQueryClient();
   const go = useGo();
   const userId = useUserId() ?? '';
-  const isMember = useIsMember();
+
   const setSaved = useSetId(SAVED_LISTINGS);
   const setBlocked = useSetId(BLOCKED_USERS);
 
@@ -85,6 +85,9 @@ export const usePerformer = (): Perform => {
     }
   };
 
+  // Read at the tap: sign-in resumes an intent before this has rendered again.
   return async intent =>
-    isMember ? perform(intent).catch(toastError) : go.to('SignIn', { intent });
+    isMember(queryClient.getQueryData(['users', userId]))
+      ? perform(intent).catch(toastError)
+      : go.to('SignIn', { intent });
 };

@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { CollectionName } from '../../../domain/data/documents';
 
 /** The first part of every cache key, by which a change marks data as stale. */
@@ -5,6 +6,27 @@ export type Topic =
   CollectionName | 'results' | 'showcase' | 'guide' | 'card' | 'moderation';
 
 export type CacheKey = readonly [Topic, ...unknown[]];
+
+export const LISTING_TOPICS = [
+  'listings',
+  'listingRevisions',
+  'listingCards',
+  'results',
+  'showcase',
+] as const;
+
+/** Marks data as stale. What is on screen is read again now, unless it can wait. */
+export const outdate = (
+  queryClient: QueryClient,
+  topics: readonly Topic[],
+  { canWait = false } = {},
+): void =>
+  topics.forEach(topic =>
+    queryClient.invalidateQueries({
+      queryKey: [topic],
+      refetchType: canWait ? 'none' : 'active',
+    }),
+  );
 
 /** Data on its way. It may be there from the cache even when there is an error. */
 export interface Loadable<Data> {

@@ -10,7 +10,7 @@ import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import type { CrashArea } from '../../device/device';
 import { call } from '../../services/calls';
-import type { Topic } from './loadable';
+import { LISTING_TOPICS, outdate, type Topic } from './loadable';
 
 export interface ActionOptions<Input, Output> {
   onDone?(output: Output, input: Input): void;
@@ -58,9 +58,7 @@ export const useAction = <Input = void, Output = unknown>(
     },
     onSettled: () => {
       running.current = false;
-      outdates.forEach(topic =>
-        queryClient.invalidateQueries({ queryKey: [topic] }),
-      );
+      outdate(queryClient, outdates);
     },
   });
 
@@ -76,14 +74,6 @@ export const useAction = <Input = void, Output = unknown>(
     reset,
   };
 };
-
-export const LISTING_TOPICS = [
-  'listings',
-  'listingRevisions',
-  'listingCards',
-  'results',
-  'showcase',
-] as const;
 
 /** What each call can change, whether it succeeds or finds the screen out of date. */
 const OUTDATED_BY: Partial<Record<CallName, readonly Topic[]>> = {

@@ -5,17 +5,17 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import type { Source } from '../../../domain/data/query';
-import { DAY } from '../../../domain/time';
+import { HOUR } from '../../../domain/time';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useUserId } from '../../context/SessionContext';
 import type { Backend } from '../../services/backend';
 import type { Loadable, Topic } from './loadable';
 
-/** A set of ids that only its user changes, so the phone's copy stays good for long. */
+/** A user's set of ids, which the phone holds whole so that any row can look itself up. */
 export interface IdSet {
   topic: Topic;
-  read(source: Source, userId: string): Promise<string[]>;
+  read(source: Source, userId: string, held: string[]): Promise<string[]>;
   write(
     backend: Backend,
     userId: string,
@@ -31,9 +31,12 @@ const useOptions = ({ topic, read }: IdSet) => {
   const userId = useUserId();
   return queryOptions({
     queryKey: [topic, userId],
-    queryFn: userId ? () => read(source, userId) : skipToken,
+    queryFn: userId
+      ? ({ client, queryKey }) =>
+          read(source, userId, client.getQueryData(queryKey) ?? NONE)
+      : skipToken,
     initialData: userId ? undefined : NONE,
-    staleTime: DAY,
+    staleTime: HOUR,
   });
 };
 

@@ -5,8 +5,10 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
+import { Refusal } from '../../../domain/calls/errors';
 import type { CollectionName, Documents } from '../../../domain/data/documents';
 import { PAGE_SIZE, type Query } from '../../../domain/data/query';
+import { SECOND } from '../../../domain/time';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import {
   type Observer,
@@ -16,6 +18,8 @@ import {
 } from '../../services/firestore/watch';
 import type { CacheKey, Loadable, Paged } from './loadable';
 import { useOnline } from './useOnline';
+
+const PATIENCE = 15 * SECOND;
 
 /** What a listener last put in the cache. */
 export const useCached = <Data>(key: CacheKey): Data | undefined =>
@@ -35,10 +39,26 @@ export const useLive = <Data>(
 
   const start = useEffectEvent(() => {
     setError(null);
-    return listen({
-      next: value => queryClient.setQueryData(key, value),
-      error: setError,
+    // A listener that can't connect never says so. It keeps trying behind the error.
+    const timer = setTimeout(
+      () => setError(new Refusal('unreachable')),
+      PATIENCE,
+    );
+    const settle = (failure: unknown): void => {
+      clearTimeout(timer);
+      setError(failure);
+    };
+    const stop = listen({
+      next: value => {
+        settle(null);
+        queryClient.setQueryData(key, value);
+      },
+      error: settle,
     });
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
   });
   useEffect(
     () => (enabled && online ? start() : undefined),

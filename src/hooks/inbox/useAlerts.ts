@@ -16,6 +16,7 @@ import {
   notificationText,
 } from '../../utils/describeNotification';
 import { useAccount } from '../account/useAccount';
+import { outdate } from '../data/loadable';
 import { useAction } from '../data/useAction';
 import { useStored } from '../data/useStored';
 import { useGo } from '../useGo';
@@ -28,10 +29,7 @@ export const useOpenNotification = (): ((
   const go = useGo();
   return notification => {
     // It tells of something new, which results read a moment ago would lack.
-    void queryClient.invalidateQueries({
-      queryKey: ['results'],
-      refetchType: 'none',
-    });
+    outdate(queryClient, ['results'], { canWait: true });
     go.to(...destinationOf(notification));
     if (!notification.read) {
       // Offline, it simply stays unread.

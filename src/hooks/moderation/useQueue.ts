@@ -8,8 +8,7 @@ import type { Grounds } from '../../../domain/moderation/verdict';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { call } from '../../services/calls';
-import type { Paged } from '../data/loadable';
-import { LISTING_TOPICS } from '../data/useAction';
+import { LISTING_TOPICS, outdate, type Paged } from '../data/loadable';
 import { useList } from '../data/usePages';
 
 const QUEUES = {
@@ -83,12 +82,9 @@ export const useQueue = <Name extends QueueName>(
           grounds,
         };
         await call(backend, verdict, input);
-        [...LISTING_TOPICS, 'requests', 'profiles'].forEach(topic =>
-          queryClient.invalidateQueries({
-            queryKey: [topic],
-            refetchType: 'none',
-          }),
-        );
+        outdate(queryClient, [...LISTING_TOPICS, 'requests', 'profiles'], {
+          canWait: true,
+        });
       } catch (error) {
         toastError(error);
         setDecided(marks => marks.filter(mark => mark !== markOf(item)));

@@ -20,7 +20,8 @@ import {
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useWording } from '../../context/LocaleContext';
 import { call } from '../../services/calls';
-import { type Action, LISTING_TOPICS, useAction } from '../data/useAction';
+import { LISTING_TOPICS } from '../data/loadable';
+import { type Action, useAction } from '../data/useAction';
 import { useDrafts } from './useDrafts';
 import { type Uploads, useUploads } from './useUploads';
 

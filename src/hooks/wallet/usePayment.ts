@@ -12,7 +12,8 @@ import {
   type StartedPayment,
 } from '../../services/storage/stores';
 import { newId } from '../../utils/newId';
-import { LISTING_TOPICS, useAction } from '../data/useAction';
+import { outdate, type Topic } from '../data/loadable';
+import { useAction } from '../data/useAction';
 import { useLiveDoc } from '../data/useLive';
 import { useOnline } from '../data/useOnline';
 import { useStored } from '../data/useStored';
@@ -44,7 +45,10 @@ export interface Payment {
  * The key is on disk before any money moves, and stays until the ledger shows
  * the outcome. A lost reply or a restart only ever watches; it never pays again.
  */
-export const usePayment = (purpose: string): Payment => {
+export const usePayment = (
+  purpose: string,
+  outdates: readonly Topic[] = [],
+): Payment => {
   const { cardEntry } = useEnvironment().device;
   const queryClient = useQueryClient();
   const userId = useUserId() ?? '';
@@ -63,9 +67,7 @@ export const usePayment = (purpose: string): Payment => {
     if (outcome !== 'pending') {
       setEnded(outcome);
       void remember();
-      ['walletTxns', ...LISTING_TOPICS].forEach(topic =>
-        queryClient.invalidateQueries({ queryKey: [topic] }),
-      );
+      outdate(queryClient, outdates);
     }
   };
   const finishFromLedger = useEffectEvent(finish);
@@ -96,7 +98,7 @@ export const usePayment = (purpose: string): Payment => {
     {
       inline: true,
       area: 'payment',
-      outdates: ['boostPackages', 'listings'],
+      outdates: ['boostPackages'],
       onFailed: error =>
         isUnanswered(error) || hasCode(error, 'offline') || remember(),
     },

@@ -21,6 +21,9 @@ export const CACHE_BUDGET = 600_000;
 /** What moderators see is never written to the phone. */
 const UNSTORED_TOPIC = 'moderation';
 
+/** After a restart, everything else shows at once and is then read again. */
+const SLOW_TOPIC = 'guide';
+
 type StoredQuery = DehydratedState['queries'][number];
 
 export const firstPageOf = <Data>(data: Data): Data => {
@@ -30,7 +33,7 @@ export const firstPageOf = <Data>(data: Data): Data => {
     : data;
 };
 
-/** The most recent answers that fit the budget, each as if its last fetch had worked. */
+/** The most recent answers that fit the budget. */
 export const withinBudget = (queries: StoredQuery[]): StoredQuery[] => {
   let room = CACHE_BUDGET;
   const kept: StoredQuery[] = [];
@@ -41,6 +44,7 @@ export const withinBudget = (queries: StoredQuery[]): StoredQuery[] => {
       ...query.state,
       data: firstPageOf(query.state.data),
       status: 'success',
+      isInvalidated: query.queryKey[0] !== SLOW_TOPIC,
       error: null,
       fetchFailureReason: null,
     } as const;
