@@ -1,4 +1,4 @@
-import { type FC, useMemo } from 'react';
+import { type FC, useMemo, useRef } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -20,6 +20,7 @@ import { sourceOf } from './src/services/firestore/read';
 export type AppProps = Omit<Environment, 'source'>;
 
 export const App: FC<AppProps> = ({ backend, device, settings }) => {
+  const hasLaunched = useRef(false);
   const environment = useMemo(
     () => ({ backend, device, settings, source: sourceOf(backend) }),
     [backend, device, settings],
@@ -33,7 +34,7 @@ export const App: FC<AppProps> = ({ backend, device, settings }) => {
             <FeedbackProvider>
               <SessionProvider>
                 <ErrorBoundary>
-                  <Navigation />
+                  <Navigation hasLaunched={hasLaunched} />
                 </ErrorBoundary>
               </SessionProvider>
             </FeedbackProvider>

@@ -24,7 +24,7 @@ test('acceptance 6: VIP on 50 AED says Insufficient balance, and offers the shor
   const { user } = await sellerWith(5000);
   const phone = await open('/my-listings', { as: user });
   await phone.tap('Boost');
-  await phone.radio(/^VIP/).click();
+  await phone.radio(/VIP/).click();
   await expect(phone.text('Insufficient balance')).toBeVisible();
   expect(await market.balance(user)).toBe(5000);
 
@@ -55,7 +55,7 @@ test('acceptance 7: 300 AED and VIP leave 51, the carousel and thirty days', asy
   await expect(phone.byId('balance')).toContainText('AED300');
 
   await phone.page.goto(`/boost/${id}`);
-  await phone.radio(/^VIP/).click();
+  await phone.radio(/VIP/).click();
   await phone.button('Pay AED 249').dblclick();
   await phone.tap('Done');
   const { boostUntil } = await market.read('listings', id);

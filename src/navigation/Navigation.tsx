@@ -9,7 +9,13 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type FC, type ReactElement, useEffect, useState } from 'react';
+import {
+  type FC,
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { entriesOf } from '../../domain/collections';
 import { Dock } from '../components/home/Dock';
@@ -38,6 +44,8 @@ const THEME = {
   },
 };
 const OWN_HEADERS = { headerShown: false };
+/** iOS 26 goes back on a swipe from anywhere, which competes with a gallery's. */
+const EDGE_SWIPE = { ...OWN_HEADERS, fullScreenGestureEnabled: false };
 const AT_HOME: InitialState = { routes: [{ name: 'Tabs' }] };
 
 const renderDock = (props: BottomTabBarProps): ReactElement => (
@@ -61,16 +69,18 @@ const Background: FC = () => {
   return null;
 };
 
-/** The link that launched the app opens once, not again after a sign-out or a crash. */
-let hasLaunched = false;
+export interface NavigationProps {
+  /** The link that launched the app opens once, not again after a sign-out or a crash. */
+  hasLaunched: RefObject<boolean>;
+}
 
-export const Navigation: FC = () => {
+export const Navigation: FC<NavigationProps> = ({ hasLaunched }) => {
   const { device, settings } = useEnvironment();
   const { t } = useTranslation();
   const [linking] = useState(() => linksFor(settings.linkOrigin));
   const [initialState] = useState(() => {
-    const state = hasLaunched ? AT_HOME : launchStore().peek()?.resume;
-    hasLaunched = true;
+    const state = hasLaunched.current ? AT_HOME : launchStore().peek()?.resume;
+    hasLaunched.current = true;
     return state ?? undefined;
   });
   useEffect(() => {
@@ -88,7 +98,7 @@ export const Navigation: FC = () => {
       <IntentProvider>
         <Background />
         <BottomSheetModalProvider>
-          <Stack.Navigator screenOptions={OWN_HEADERS}>
+          <Stack.Navigator screenOptions={EDGE_SWIPE}>
             <Stack.Screen name="Tabs" component={Tabs} />
             {entriesOf(STACK_SCREENS).map(([name, load]) => (
               <Stack.Screen key={name} name={name} getComponent={load} />

@@ -83,7 +83,7 @@ const headlineText = (
     const make = namedIn(wording, attrs, 'make') || t('fields.headline.anyCar');
     const model = namedIn(wording, attrs, 'model');
     return t('fields.headline.car', {
-      name: model.startsWith(make) ? model : `${make} ${model}`,
+      name: model.startsWith(make) ? model : `${make} ${model}`.trim(),
       year: attrs.year ?? '',
     });
   }

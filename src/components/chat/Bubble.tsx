@@ -50,7 +50,7 @@ export const Bubble = memo<BubbleProps>(({ text, sentAt, mark }) => {
             : format.clock(sentAt)}
         </Text>
         {mark ? (
-          <View role="img" aria-label={t(`chat.marks.${mark}`)}>
+          <View accessible role="img" aria-label={t(`chat.marks.${mark}`)}>
             <Icon
               glyph={MARKS[mark]}
               size={14}

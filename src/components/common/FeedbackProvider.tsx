@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '../../../domain/time';
-import { COLORS, DOCK, MARGIN, RADIUS } from '../../constants/theme';
+import { COLORS, MARGIN, RADIUS } from '../../constants/theme';
 import {
   type Feedback,
   FeedbackContext,
@@ -70,7 +70,7 @@ const Dialog: FC<Asked> = ({
 /** The app's own dialog and toast, drawn above every screen and sheet. */
 export const FeedbackProvider: FC<PropsWithChildren> = ({ children }) => {
   const { errorText } = useWording();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const [asked, setAsked] = useState<Asked | null>(null);
   const [toast, setToast] = useState<{ text: string } | null>(null);
   useAnnouncement(toast?.text);
@@ -98,15 +98,13 @@ export const FeedbackProvider: FC<PropsWithChildren> = ({ children }) => {
 
   return (
     <FeedbackContext value={feedback}>
-      <Column grow aria-hidden={asked !== null}>
+      {/* Flattened, it would become a native view with each dialog, and re-parent every screen. */}
+      <Column grow collapsable={false} aria-hidden={asked !== null}>
         {children}
       </Column>
       {asked ? <Dialog {...asked} /> : null}
       {toast ? (
-        <Panel
-          role="status"
-          style={[styles.toast, { bottom: bottom + DOCK.clearance }]}
-        >
+        <Panel role="status" style={[styles.toast, { top: top + MARGIN }]}>
           <Text type="label" centred>
             {toast.text}
           </Text>

@@ -15,6 +15,24 @@ export interface InputProps extends TextInputProps {
 
 const WORD_KEYPADS: TextInputProps['inputMode'][] = [undefined, 'search'];
 
+/** A sheet's portal brings `value` a render late, so the box shows each keystroke itself. */
+const SheetInput: FC<TextInputProps> = ({ value, onChangeText, ...rest }) => {
+  const [held, setHeld] = useState({ value, text: value });
+  if (held.value !== value) {
+    setHeld({ value, text: value });
+  }
+  return (
+    <BottomSheetTextInput
+      {...rest}
+      value={held.text}
+      onChangeText={text => {
+        setHeld({ value, text });
+        onChangeText?.(text);
+      }}
+    />
+  );
+};
+
 /** The bare box of a text field. Figures and addresses in it run left to right. */
 export const Input: FC<InputProps> = ({
   label,
@@ -26,7 +44,7 @@ export const Input: FC<InputProps> = ({
 }) => {
   const { isRTL } = useWording();
   const [focused, setFocused] = useState(false);
-  const Box = useContext(InSheet) ? BottomSheetTextInput : TextInput;
+  const Box = useContext(InSheet) ? SheetInput : TextInput;
   const shown = rest.value || rest.placeholder || label;
   return (
     <Box

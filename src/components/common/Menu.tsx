@@ -39,7 +39,7 @@ export const Menu: FC<{ title?: string; items: MenuItems }> = ({
         .filter(item => item !== false)
         .map(({ label, icon, onPress, color, value, count = 0 }, index) => (
           <Touchable
-            key={label}
+            key={index}
             onPress={onPress}
             style={[styles.item, index > 0 && styles.ruled]}
           >

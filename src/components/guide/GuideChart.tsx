@@ -46,6 +46,7 @@ export const GuideChart: FC<GuideChartProps> = ({ guide, priceAED }) => {
       </Row>
       <Column
         gap={8}
+        accessible
         role="img"
         aria-label={t('guide.range', {
           low: format.money(guide.low),

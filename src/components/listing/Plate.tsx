@@ -15,6 +15,17 @@ import { groupedMobile } from '../../utils/describeListing';
 const WIDTH = 450;
 const HEIGHT = 110;
 
+/** In presentation forms: Android draws SVG text letter by letter, joining none. */
+const JOINED_NAMES: Record<Emirate, string> = {
+  'abu-dhabi': 'ﺃﺑﻮﻇﺒﻲ',
+  dubai: 'ﺩﺑﻲ',
+  sharjah: 'ﺍﻟﺸﺎﺭﻗﺔ',
+  ajman: 'ﻋﺠﻤﺎﻥ',
+  'umm-al-quwain': 'ﺃﻡ ﺍﻟﻘﻴﻮﻳﻦ',
+  'ras-al-khaimah': 'ﺭﺃﺱ ﺍﻟﺨﻴﻤﺔ',
+  fujairah: 'ﺍﻟﻔﺠﻴﺮﺓ',
+};
+
 interface LetteringProps {
   text: string;
   x: number;
@@ -115,7 +126,8 @@ const PlateFace: FC<Attrs & { emirate: Emirate }> = ({
   digits = '',
 }) => {
   const design = DESIGNS[emirate];
-  const { en, ar } = EMIRATE_NAMES[emirate];
+  const { en } = EMIRATE_NAMES[emirate];
+  const ar = JOINED_NAMES[emirate];
   return (
     <>
       {design.mark}

@@ -9,6 +9,7 @@ import type { Listing } from '../../../domain/listing/listing';
 import { daysLeft } from '../../../domain/time';
 import { useWording } from '../../context/LocaleContext';
 import { useDoc } from '../../hooks/data/useDoc';
+import { isolate } from '../../utils/bidi';
 import { SEPARATOR } from '../../utils/describeListing';
 import { Banner } from '../common/Banner';
 import { Column, Row } from '../common/layout';
@@ -62,7 +63,7 @@ export const OwnerStatus: FC<{ listing: Listing }> = ({ listing }) => {
               tone="gold"
               icon={RocketIcon}
               label={[
-                t(`boost.tiers.${tier}`),
+                isolate(t(`boost.tiers.${tier}`)),
                 t('mine.daysLeft', { count: daysLeft(boostUntil, now) }),
               ].join(SEPARATOR)}
             />

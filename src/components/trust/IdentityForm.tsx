@@ -90,6 +90,7 @@ export const IdentityForm: FC<{ grounds: Grounds | null }> = ({ grounds }) => {
                 {photo ? (
                   <device.Picture
                     uri={photo.uri}
+                    confidential
                     style={StyleSheet.absoluteFill}
                   />
                 ) : (

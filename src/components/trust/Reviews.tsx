@@ -30,6 +30,7 @@ export const RatingSummary: FC<{ rating: Rating }> = ({
             return (
               <Row
                 key={stars}
+                accessible
                 role="img"
                 aria-label={[
                   t('trust.stars', { stars }),

@@ -17,6 +17,7 @@ export const Stars: FC<{ value: number; withFigure?: boolean }> = ({
   return (
     <Row
       gap={2}
+      accessible
       role="img"
       aria-label={t('trust.stars', { stars: Number(value.toFixed(1)) })}
     >

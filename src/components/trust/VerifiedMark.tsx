@@ -7,7 +7,7 @@ import { Icon } from '../common/Icon';
 export const VerifiedMark: FC<{ size?: number }> = ({ size = 17 }) => {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t('trust.verified')}>
+    <View accessible role="img" aria-label={t('trust.verified')}>
       <Icon glyph={BadgeCheckIcon} size={size} color="action" />
     </View>
   );

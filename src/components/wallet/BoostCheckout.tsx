@@ -18,6 +18,7 @@ import { useWording } from '../../context/LocaleContext';
 import { useGo } from '../../hooks/useGo';
 import type { Payment } from '../../hooks/wallet/usePayment';
 import { call } from '../../services/calls';
+import { isolate } from '../../utils/bidi';
 import { SEPARATOR } from '../../utils/describeListing';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -99,7 +100,7 @@ export const BoostCheckout: FC<BoostCheckoutProps> = ({
               <ChoiceCard
                 key={pack.tier}
                 label={[
-                  t(`boost.tiers.${pack.tier}`),
+                  isolate(t(`boost.tiers.${pack.tier}`)),
                   t('boost.days', { count: pack.days }),
                 ].join(SEPARATOR)}
                 hint={

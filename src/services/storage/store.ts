@@ -15,6 +15,8 @@ export interface Store<Value> {
   subscribe(listener: () => void): () => void;
 }
 
+const stores = new Map<string, Store<unknown>>();
+
 const createStore = <Value>(key: string, initial: Value): Store<Value> => {
   const listeners = new Set<() => void>();
   let held: { value: Value } | undefined;
@@ -39,8 +41,14 @@ const createStore = <Value>(key: string, initial: Value): Store<Value> => {
     }
     const value = change(held.value);
     hold(value);
+    // A store that was forgotten at sign-out must not bring its data back.
     const written = writing.then(() =>
-      storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value })),
+      stores.get(key)?.update === update
+        ? storage.setItem(
+            key,
+            JSON.stringify({ version: FORMAT_VERSION, value }),
+          )
+        : undefined,
     );
     writing = written.catch(() => {});
     return written;
@@ -57,8 +65,6 @@ const createStore = <Value>(key: string, initial: Value): Store<Value> => {
     },
   };
 };
-
-const stores = new Map<string, Store<unknown>>();
 
 export const storeAt = <Value>(key: string, initial: Value): Store<Value> => {
   const store =
