@@ -1,7 +1,9 @@
 import { QUERIES } from '../../domain/data/queries';
-import { MINUTE } from '../../domain/time';
+import { DAY, MINUTE } from '../../domain/time';
+import { findUser } from '../../functions/src/accounts/account';
 import { mirrorName } from '../../functions/src/accounts/profile';
-import { newPhone } from '../support/market';
+import { retryTasks } from '../../functions/src/tasks';
+import { GROUNDS, newPhone } from '../support/market';
 import { newWorld, outcome } from '../support/world';
 
 const world = newWorld();
@@ -62,6 +64,22 @@ test('deletion takes a code sent to the account itself, and waits for a pending 
   expect(
     await outcome(user.call('deleteAccount', await proofOf(user.email))),
   ).toBe('payment-pending');
+});
+
+test('a suspension outlasts deleting the account and registering again', async () => {
+  const user = await world.member({ suspension: GROUNDS });
+  await user.call('deleteAccount', await proofOf(user.email));
+  await world.asGuest('verifyCode', await proofOf(user.phone));
+  expect((await findUser(server, user.phone)).suspension).not.toBeNull();
+});
+
+test('an erasure that its trigger gave up on is finished by the job', async () => {
+  const user = await world.member();
+  const { id } = await world.publish(user);
+  await user.call('deleteAccount', await proofOf(user.email));
+  world.pass(DAY);
+  await retryTasks(server);
+  expect(await read('listings', id)).toBeUndefined();
 });
 
 test('after deletion, no document holds the person’s name, phone, e-mail or ID images', async () => {

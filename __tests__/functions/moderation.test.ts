@@ -1,4 +1,3 @@
-import { joinIds } from '../../domain/data/documents';
 import { QUERIES } from '../../domain/data/queries';
 import { DAY } from '../../domain/time';
 import { IDENTITY_PARTS } from '../../domain/trust/identity';
@@ -8,22 +7,8 @@ import { GROUNDS } from '../support/market';
 import { newWorld, outcome, race } from '../support/world';
 
 const world = newWorld();
-const { read, submit, publish, server } = world;
+const { read, submit, publish, report, server } = world;
 let seller, moderator;
-
-const report = async (targetType, targetId) => {
-  const id = joinIds('reporter', targetId);
-  await server.doc('reports', id).set({
-    id,
-    reporterId: 'reporter',
-    targetType,
-    targetId,
-    ...GROUNDS,
-    status: 'open',
-    createdAt: server.now(),
-  });
-  return id;
-};
 
 beforeEach(async () => {
   [seller, moderator] = await Promise.all([world.member(), world.moderator()]);

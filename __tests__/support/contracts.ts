@@ -115,6 +115,9 @@ export const mediaContract = setUp =>
       const { vault, userId, id, url } = await uploaded({ confidential: true });
       const link = await vault.briefLink(id);
       expect([await served(url), await served(link)]).toEqual([null, 'first']);
+      expect((await fetch(link)).headers.get('cache-control')).toContain(
+        'no-store',
+      );
       await vault.removeAllOf(userId);
       expect(await served(link)).toBeNull();
     });

@@ -152,6 +152,19 @@ export const marketOn = server => {
         .set({ id, userId: user.id, listingId, createdAt: server.now() });
       return id;
     },
+    report: async (targetType, targetId) => {
+      const id = joinIds('reporter', targetId);
+      await server.doc('reports', id).set({
+        id,
+        reporterId: 'reporter',
+        targetType,
+        targetId,
+        ...GROUNDS,
+        status: 'open',
+        createdAt: server.now(),
+      });
+      return id;
+    },
     identityImages: owner => ({
       ...Object.fromEntries(
         IDENTITY_PARTS.map(part => [

@@ -48,6 +48,7 @@ const mediaRoutes = ({ auth, providers: { media } }: LocalServer): Router => {
         response
           .type(found.mimeType)
           .set('content-security-policy', 'sandbox')
+          .set('cache-control', request.query.pass ? 'no-store' : 'no-cache')
           .sendFile(found.file, ANY_FOLDER);
       } else {
         response.sendStatus(404);
@@ -59,7 +60,7 @@ export const startWebServer = async (
   server: LocalServer,
 ): Promise<() => Promise<void>> => {
   const listener = express()
-    .use('/bundle', express.static(PREVIEW_FOLDER, ANY_FOLDER))
+    .use('/bundle', express.static(PREVIEW_FOLDER))
     .use('/fonts', express.static(inRoot('src/assets/fonts'), { maxAge: '1d' }))
     .use('/media', mediaRoutes(server))
     .get('/pictures/:name.svg', (request, response) => {

@@ -144,6 +144,7 @@ export const CALLS = {
       'no-provider',
       'daily-limit',
       'listing-not-live',
+      'category-closed',
       'checkout-changed',
       'free-boost-used',
       'insufficient-balance',

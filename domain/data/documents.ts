@@ -70,10 +70,10 @@ export interface Documents {
   interest: Interest;
   /** The day on which a save was counted, so that undoing it takes it back. */
   countedSaves: { day: number };
-  tasks: Task;
+  tasks: Task & { id: string; overdueAt: Millis };
   codes: CodeRecord & Expiring;
   quotas: Expiring & { used: number; items: string[] };
-  /** Marks an event as handled, since triggers and calls can arrive twice. */
+  /** Marks, by a hash, that something has happened: an event handled, a login banned. */
   receipts: Expiring;
 }
 

@@ -146,5 +146,6 @@ export const QUERIES = {
   dueExpiries: (now: Millis) => due('listings', 'expiresAt', now),
   dueInterest: (now: Millis) => due('interest', 'dueAt', now),
   duePayments: (now: Millis) => due('walletTxns', 'checkAt', now),
+  dueTasks: (now: Millis) => due('tasks', 'overdueAt', now),
   dueMedia: (now: Millis) => due('media', 'discardAt', now),
 } satisfies Record<string, (...args: never[]) => Query>;

@@ -39,6 +39,8 @@ export interface Draft extends Omit<ListingInput, 'mediaIds'> {
   /** The listing that this edits; null for a new one. */
   listingId: string | null;
   step: DraftStep;
+  /** Set once the seller has changed something, which makes it worth keeping. */
+  touched?: true;
   media: DraftMedia[];
 }
 

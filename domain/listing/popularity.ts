@@ -36,7 +36,7 @@ export const withInterest = (
       (interest.buckets[event.day] ?? 0) + POINTS[event.kind] * event.change,
     ),
   },
-  dueAt: now,
+  dueAt: Math.min(interest.dueAt ?? now, now),
 });
 
 /** Drops the buckets that have aged out, and sums the rest. */

@@ -27,6 +27,12 @@ export const phoneOf = page => {
     text: text => inFront(page.getByText(text, { exact: true })),
     byId: id => inFront(page.getByTestId(id)),
     tap: name => button(name).last().click(),
+    /** Opens a link in the running app, without a restart. */
+    follow: path =>
+      page.evaluate(url => {
+        history.pushState(null, '', url);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, path),
     fill: async values => {
       for (const [name, value] of Object.entries(values)) {
         await field(name).fill(value);

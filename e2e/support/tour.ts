@@ -1,5 +1,4 @@
 import { LOGINS } from '../../dev/logins';
-import { expect } from './test';
 
 const { buyer, seller, moderator } = LOGINS;
 
@@ -123,6 +122,19 @@ export const tours = t => {
   ];
 };
 
+/** Something is drawn, and no skeleton has been for a few frames. */
+export const loaded = page =>
+  page.evaluate(async () => {
+    for (let calm = 0; calm < 8;) {
+      await new Promise(requestAnimationFrame);
+      const isWaiting =
+        document.querySelector(
+          '[role=progressbar]:not([aria-hidden=true] *)',
+        ) ?? !document.querySelector('#phone button');
+      calm = isWaiting ? 0 : calm + 1;
+    }
+  });
+
 /** Opens the app with `open`, and calls `visit` at each stop once it has loaded. */
 export const walkTour = async ({ as, stops }, open, visit) => {
   let phone;
@@ -131,13 +143,12 @@ export const walkTour = async ({ as, stops }, open, visit) => {
       if (typeof move !== 'string') {
         await move(phone);
       } else if (phone) {
-        await phone.page.goto(move);
+        await phone.follow(move);
       } else {
         phone = await open(move, as);
       }
     }
-    await expect(phone.page.getByRole('button').first()).toBeVisible();
-    await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
+    await loaded(phone.page);
     await visit(name, phone);
   }
 };

@@ -2,6 +2,7 @@ import type { Server } from './core/server';
 import { expireBoosts, expireListings } from './listings/expiry';
 import { refreshPopularity } from './listings/interest';
 import { sweepMedia } from './media/media';
+import { retryTasks } from './tasks';
 import { reconcilePayments } from './wallet/cardPayment';
 
 /** Each reads only what is due, so a run that is cut short is finished by the next. */
@@ -10,6 +11,7 @@ export const JOBS = {
   reconcilePayments: { schedule: 'every 1 minutes', run: reconcilePayments },
   refreshPopularity: { schedule: 'every 15 minutes', run: refreshPopularity },
   expireListings: { schedule: 'every 60 minutes', run: expireListings },
+  retryTasks: { schedule: 'every 6 hours', run: retryTasks },
   sweepMedia: { schedule: 'every 6 hours', run: sweepMedia },
 } satisfies Record<
   string,

@@ -1,7 +1,9 @@
 import type { Task } from '../../domain/data/documents';
+import { QUERIES } from '../../domain/data/queries';
 import { eraseUser } from './accounts/erase';
 import { spreadStanding } from './accounts/profile';
 import { announceListing, announcePriceDrop } from './alerts/announce';
+import { forEach } from './core/forEach';
 import type { Server } from './core/server';
 
 const perform = (server: Server, task: Task): Promise<void> => {
@@ -26,3 +28,9 @@ export const runTask = async (server: Server, id: string): Promise<void> => {
     await stored.ref.delete();
   }
 };
+
+/** A trigger gives up after a day, and an erasure must never be abandoned. */
+export const retryTasks = (server: Server): Promise<void> =>
+  forEach(server, QUERIES.dueTasks(server.now()), ({ id }) =>
+    runTask(server, id),
+  );

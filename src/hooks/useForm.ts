@@ -5,6 +5,7 @@ import { useWording } from '../context/LocaleContext';
 export interface Form<Values> {
   values: Values;
   dirty: boolean;
+  attempts: number;
   set(changes: Partial<Values>): void;
   /** Problems stay hidden until the first try at submitting. */
   errorOf(key: keyof Values & string): string | undefined;
@@ -24,7 +25,7 @@ export const useForm = <Values extends object, Valid>(
   onValid: (valid: Valid) => void,
 ): Form<Values> => {
   const { problemText } = useWording();
-  const { values, dirty, submitCount, setValues, submitForm } = useFormik({
+  const { values, dirty, submitCount, setFieldValue, submitForm } = useFormik({
     initialValues,
     validateOnChange: false,
     onSubmit: async submitted => {
@@ -36,12 +37,15 @@ export const useForm = <Values extends object, Valid>(
   });
   const problems: Problems = (submitCount > 0 && check(values).problems) || {};
   const set: Form<Values>['set'] = changes =>
-    setValues(current => ({ ...current, ...changes }));
+    Object.entries(changes).forEach(([key, value]) =>
+      setFieldValue(key, value),
+    );
   const errorOf: Form<Values>['errorOf'] = key => problemText(problems[key]);
 
   return {
     values,
     dirty,
+    attempts: submitCount,
     set,
     errorOf,
     text: key => ({

@@ -39,7 +39,7 @@ export const ReportScreen: FC<ScreenProps<'Report'>> = ({
   const release = useLeaveGuard(form.values.note !== '');
   return (
     <Screen header={t(`trust.report.${target.targetType}`)}>
-      <Body>
+      <Body attempts={form.attempts}>
         <Text color="muted">{t('trust.reportBody')}</Text>
         <GroundsFields form={form} reasons={reportReasons(target)} />
       </Body>

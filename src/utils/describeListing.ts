@@ -104,7 +104,7 @@ const headlineText = (
   return plateEmirate
     ? t('fields.headline.plate', {
         emirate: optionText(wording, 'emirate', plateEmirate),
-        number: leftToRight(`${plateCode} ${digits}`.trim()),
+        number: leftToRight(`${plateCode}\u00A0${digits}`.trim()),
       })
     : t('fields.headline.phone', {
         number: leftToRight(groupedMobile(digits)),

@@ -146,3 +146,13 @@ test('prices, years and distances are not contact details', () =>
   expect(
     contactDetailsIn('2020 model, 150,000 km, AED 1,250,000. 5.6L V8'),
   ).toEqual([]));
+
+test.each([
+  '050/123/4567',
+  '050–123–4567',
+  '050‑123‑4567',
+  '050_123_4567',
+  'mycars.store',
+])('%s counts as a contact detail', text => {
+  expect(contactDetailsIn(`Reach me at ${text} today`)).toHaveLength(1);
+});

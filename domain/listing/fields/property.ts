@@ -100,6 +100,7 @@ export const PROPERTY_FIELDS = [
     type: 'code',
     pattern: /^[A-Z0-9][A-Z0-9/-]{3,}$/,
     maxLength: 30,
+    identity: true,
     requiredWhen: { sellerType: ['dealer'], emirate: ['dubai', 'abu-dhabi'] },
   },
 ] as const satisfies readonly FieldShape[];

@@ -5,7 +5,7 @@ import { decodeSearch } from '../../search/params';
 import { emptySearch } from '../../search/search';
 import { parseQuery } from '../../search/text/parseQuery';
 import { listingsFitting, readRequests, requestsFitting } from '../browse';
-import { requestFor, withTitleUnderstood } from '../compose';
+import { requestFor, retitled, withTitleUnderstood } from '../compose';
 import { checkRequest, findableBy } from '../request';
 
 const typed = (title, changes) => ({
@@ -103,4 +103,30 @@ test('an Arabic search finds English requests, highest budget first', async () =
     'rich',
     'modest',
   ]);
+});
+
+describe('a title typed key by key', () => {
+  const typed = (title, start = {}) =>
+    [...title].reduce(
+      (input, letter) => retitled(input, { title: input.title + letter }),
+      { ...requestFor(emptySearch('car'), ''), ...start },
+    );
+
+  test.each([
+    'Nissan Patrol under 80,000 km',
+    'باترول اقل من 100 الف كم',
+    'Lexus up to 2022',
+  ])('%s sets no budget', title => {
+    expect(typed(title)).toMatchObject({ budgetMinAED: '', budgetMaxAED: '' });
+  });
+
+  test('fills in a budget, but not over one that was set by hand', () => {
+    expect(typed('Patrol under 150k in Dubai')).toMatchObject({
+      budgetMaxAED: 150_000,
+      emirate: 'dubai',
+    });
+    expect(
+      typed('Patrol under 150k', { budgetMaxAED: '90,000' }).budgetMaxAED,
+    ).toBe('90,000');
+  });
 });

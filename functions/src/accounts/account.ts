@@ -9,6 +9,7 @@ import { QUERIES } from '../../../domain/data/queries';
 import { readAll, readFirst } from '../../../domain/data/scan';
 import { isEmail, listedForms } from '../../../domain/input/loginTarget';
 import { type Handler, type Server, transact } from '../core/server';
+import { inheritedSuspension } from './bans';
 import { redeemCode } from './codes';
 
 const contactField = (target: string): Partial<User> =>
@@ -35,10 +36,12 @@ export const verifyCode: Handler<'verifyCode'> = async (server, _, input) => {
     if (known) {
       return known.id;
     }
+    const suspension = await inheritedSuspension(work, target);
     const created = work.doc('users');
     work.tx.create(created, {
       ...newUser(created.id, work.now()),
       ...contactField(target),
+      suspension,
     });
     return created.id;
   });

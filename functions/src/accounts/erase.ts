@@ -1,10 +1,12 @@
 import { ensure } from '../../../domain/calls/errors';
 import { QUERIES } from '../../../domain/data/queries';
 import { readFirst } from '../../../domain/data/scan';
+import { enqueue } from '../core/enqueue';
 import { forEach } from '../core/forEach';
 import { type Handler, type Server, transact } from '../core/server';
 import { findListing, storeListing } from '../listings/store';
 import { withdrawReview } from '../trust/reviews';
+import { rememberSuspension } from './bans';
 import { redeemCode } from './codes';
 
 /** The account ends at once. What it leaves behind is erased by a task. */
@@ -22,9 +24,10 @@ export const deleteAccount: Handler<'deleteAccount'> = async (
       1,
     );
     ensure(pending.length === 0, 'payment-pending');
+    rememberSuspension(work, user);
     work.tx.delete(work.doc('users', user.id));
     work.tx.delete(work.doc('profiles', user.id));
-    work.tx.create(work.doc('tasks'), { type: 'eraseUser', userId: user.id });
+    enqueue(work, { type: 'eraseUser', userId: user.id });
   });
 };
 

@@ -2,6 +2,7 @@ import { ensure } from '../../../domain/calls/errors';
 import { canMove, type ListingState } from '../../../domain/listing/lifecycle';
 import { comparablePrice } from '../../../domain/listing/listing';
 import type { Grounds } from '../../../domain/moderation/verdict';
+import { enqueue } from '../core/enqueue';
 import { type Handler, transact, type Work } from '../core/server';
 import { ensureCategoryOpen } from '../listings/owner';
 import { findListing, moveListing } from '../listings/store';
@@ -31,13 +32,13 @@ export const judgeListing: Handler<'judgeListing'> = (
       notice: `${state.revision ? 'revision' : 'listing'}${grounds ? 'Rejected' : 'Approved'}`,
     });
     if (!grounds) {
-      work.tx.create(work.doc('tasks'), {
+      enqueue(work, {
         type: 'announceListing',
         listingId: id,
       });
     }
     if (comparablePrice(listing) < comparablePrice(state.listing)) {
-      work.tx.create(work.doc('tasks'), {
+      enqueue(work, {
         type: 'announcePriceDrop',
         listingId: id,
         priceAED: listing.priceAED,

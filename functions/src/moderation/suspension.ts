@@ -1,6 +1,7 @@
 import type { User } from '../../../domain/account/user';
 import { ensure } from '../../../domain/calls/errors';
 import type { Grounds } from '../../../domain/moderation/verdict';
+import { enqueue } from '../core/enqueue';
 import { type Handler, transact, type Work } from '../core/server';
 import { recordRuling } from './log';
 
@@ -12,7 +13,7 @@ export const ruleOnUser = (
   grounds: Grounds | null,
 ): void => {
   work.tx.update(work.doc('users', id), { suspension: grounds });
-  work.tx.create(work.doc('tasks'), { type: 'spreadStanding', userId: id });
+  enqueue(work, { type: 'spreadStanding', userId: id });
   recordRuling(work, {
     moderatorId,
     decision: grounds ? 'suspended' : 'restored',

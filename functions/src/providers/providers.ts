@@ -38,7 +38,7 @@ export interface MediaVault {
     id: string,
     ownerId: string,
   ): Promise<{ item: MediaItem; confidential: boolean } | null>;
-  /** A link to a confidential file that works for a few minutes. */
+  /** A link to a confidential file that works for a few minutes, served `no-store`. */
   briefLink(id: string): Promise<string>;
   /** Succeeds also when the file is already gone. */
   remove(id: string): Promise<void>;

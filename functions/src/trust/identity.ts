@@ -6,6 +6,7 @@ import {
   IDENTITY_PARTS,
   type IdentityCheck,
 } from '../../../domain/trust/identity';
+import { enqueue } from '../core/enqueue';
 import { type Handler, provider, transact, type Work } from '../core/server';
 import { claimMedia, ensureUnused } from '../media/media';
 import { ensureAwaited, recordRuling } from '../moderation/log';
@@ -112,7 +113,7 @@ export const judgeIdentity: Handler<'judgeIdentity'> = (
     keepImagesUntil(work, check, work.now() + ID_IMAGE_DAYS * DAY);
     if (!grounds) {
       work.tx.update(work.doc('profiles', userId), { verified: true });
-      work.tx.create(work.doc('tasks'), { type: 'spreadStanding', userId });
+      enqueue(work, { type: 'spreadStanding', userId });
     }
     recordRuling(work, {
       moderatorId: user.id,

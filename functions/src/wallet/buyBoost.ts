@@ -12,6 +12,7 @@ import {
   toFils,
 } from '../../../domain/wallet/wallet';
 import { type Handler, transact, type Work } from '../core/server';
+import { ensureCategoryOpen } from '../listings/owner';
 import { getOwnListing } from '../listings/store';
 import { payByCard } from './cardPayment';
 import { activateBoost, findReplay, intentOf, setBalance } from './ledger';
@@ -27,6 +28,7 @@ const checkOrder = async (
   const pack =
     (await work.doc('boostPackages', tier).get()).data() ??
     STANDARD_PACKAGES[tier];
+  await ensureCategoryOpen(work, state.listing);
   const replaces = runningBoostEnd(state.listing, work.now());
   ensure(isOnMarket(state.listing), 'listing-not-live');
   ensure(

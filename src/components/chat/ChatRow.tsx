@@ -34,7 +34,7 @@ export const ChatRow: FC<{ chat: Conversation }> = ({ chat }) => {
       onPress={() => go.to('Chat', { id: chat.id })}
       style={styles.row}
     >
-      <Cover card={chat.listing} style={styles.cover} />
+      <Cover small card={chat.listing} style={styles.cover} />
       <Column grow>
         <Row apart>
           <PersonName userId={otherParty(chat, userId)} />

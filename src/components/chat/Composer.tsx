@@ -76,10 +76,7 @@ export const Composer: FC<{ chat: Chat }> = ({ chat }) => {
           label={t('chat.message')}
           placeholder={t('chat.message')}
           multiline
-          numberOfLines={Math.min(
-            5,
-            text.split('\n').length + Math.floor(text.length / 28),
-          )}
+          numberOfLines={text ? undefined : 1}
           value={text}
           onChangeText={typed => {
             setText(typed);

@@ -24,7 +24,7 @@ export const PinnedListing: FC<{ card: ListingCard; isLive: boolean }> = ({
   return (
     <Pinned>
       <Touchable role="link" onPress={() => open(card)} style={styles.row}>
-        <Cover card={card} style={styles.cover} />
+        <Cover small card={card} style={styles.cover} />
         <Column grow>
           <Text type="label" numberOfLines={1}>
             {headline(wording, card)}

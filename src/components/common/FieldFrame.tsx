@@ -2,6 +2,7 @@ import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLORS, RADIUS } from '../../constants/theme';
+import { useRevealed } from '../../hooks/useReveal';
 import { ErrorLine } from './ErrorLine';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -24,8 +25,9 @@ export const FieldFrame: FC<FieldFrameProps> = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const frame = useRevealed(Boolean(error));
   return (
-    <Column gap={6} grow={grow} style={styles.frame}>
+    <Column ref={frame} gap={6} grow={grow} style={styles.frame}>
       <Text type="label" color="muted">
         {optional ? t('common.optional', { label }) : label}
       </Text>

@@ -1,5 +1,5 @@
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
-import type { FC, PropsWithChildren, ReactElement, Ref } from 'react';
+import type { FC, PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { COLORS, MARGIN, TINTS } from '../../constants/theme';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { RevealContext, useRevealer } from '../../hooks/useReveal';
 import { Header } from './Header';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
@@ -46,20 +47,32 @@ export const Screen: FC<ScreenFrameProps> = ({ header, children }) => {
   );
 };
 
+export interface BodyProps extends PropsWithChildren {
+  gap?: number;
+  /** A form's tries at submitting. Each one scrolls to the first field with an error. */
+  attempts?: number;
+}
+
 /** A screen's scrolling content, inside the page margins. */
-export const Body: FC<
-  PropsWithChildren<{ gap?: number; ref?: Ref<ScrollView> }>
-> = ({ gap = 18, ...rest }) => (
-  <ScrollView
-    {...rest}
-    tabIndex={0}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={[
-      styles.body,
-      { gap, paddingBottom: useBottomClearance() },
-    ]}
-  />
-);
+export const Body: FC<BodyProps> = ({ gap = 18, attempts = 0, children }) => {
+  const { scroller, content, reveal } = useRevealer(attempts);
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.fill}
+    >
+      <Column
+        ref={content}
+        gap={gap}
+        style={[styles.body, { paddingBottom: useBottomClearance() }]}
+      >
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </Column>
+    </ScrollView>
+  );
+};
 
 /** What stays put between the header and the content. */
 export const Pinned: FC<PropsWithChildren> = ({ children }) => (
@@ -85,6 +98,7 @@ const styles = StyleSheet.create({
     marginBottom: 6,
     backgroundColor: TINTS.caution,
   },
+  fill: { flexGrow: 1 },
   body: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: 6 },
   pinned: { paddingHorizontal: MARGIN, paddingBottom: 8 },
   footer: {

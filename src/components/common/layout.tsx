@@ -1,8 +1,9 @@
-import type { FC, PropsWithChildren } from 'react';
+import type { FC, PropsWithChildren, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { MARGIN, SURFACE } from '../../constants/theme';
 
 interface FlowProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: number;
   /** Takes the space that its neighbours leave. */
   grow?: boolean;

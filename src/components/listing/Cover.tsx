@@ -10,17 +10,18 @@ export interface CoverProps {
   card: Pick<ListingCard, 'category' | 'attrs' | 'coverUrl'>;
   /** Words will lie over its lower part. */
   underText?: boolean;
+  small?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A listing's first photo, or its drawn number. */
-export const Cover: FC<CoverProps> = ({ card, underText, style }) => {
+export const Cover: FC<CoverProps> = ({ card, underText, small, style }) => {
   const { Picture } = useEnvironment().device;
   return (
     <View style={[styles.cover, style]}>
       {card.category === 'number' ? (
         <View style={[styles.stage, underText && styles.raised]}>
-          <Plate attrs={card.attrs} />
+          <Plate attrs={card.attrs} short={small} />
         </View>
       ) : null}
       {card.category !== 'number' && card.coverUrl ? (

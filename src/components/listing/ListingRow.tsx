@@ -37,6 +37,7 @@ export const ListingRow = memo<ListingRowProps>(
           style={styles.row}
         >
           <Cover
+            small
             card={card}
             style={[styles.photo, ended ? styles.ended : null]}
           />

@@ -7,13 +7,14 @@ import {
   EMIRATES,
 } from '../../../domain/catalog/emirates';
 import type { Attrs } from '../../../domain/listing/fields';
+import { collectableDigits } from '../../../domain/listing/numberPatterns';
 import { COLORS, PLATE_COLORS } from '../../constants/theme';
 import { FONTS } from '../../constants/typography';
 import { hasArabic, leftToRight } from '../../utils/bidi';
 import { groupedMobile } from '../../utils/describeListing';
 
-const WIDTH = 450;
-const HEIGHT = 110;
+const LONG = { width: 450, height: 110 };
+const SHORT = { width: 240, height: 146 };
 
 /** In presentation forms: Android draws SVG text letter by letter, joining none. */
 const JOINED_NAMES: Record<Emirate, string> = {
@@ -38,7 +39,7 @@ const Lettering: FC<LetteringProps> = ({
   text,
   x,
   size,
-  y = HEIGHT / 2 + size * 0.36,
+  y = LONG.height / 2 + size * 0.36,
   fill = PLATE_COLORS.ink,
 }) => (
   <SvgText
@@ -156,41 +157,93 @@ const PlateFace: FC<Attrs & { emirate: Emirate }> = ({
   );
 };
 
-/** A plate in its emirate's style, or a mobile number. It is never mirrored. */
-export const Plate = memo<{ attrs: Attrs }>(({ attrs }) => {
-  const emirate = EMIRATES.find(id => id === attrs.plateEmirate);
-  const face =
-    attrs.plateType === 'classic'
-      ? PLATE_COLORS.classicFace
-      : PLATE_COLORS.face;
+/** The two-line shape, whose digits stay legible in a small square. */
+const ShortPlate: FC<Attrs & { emirate?: Emirate }> = ({
+  emirate,
+  plateCode = '',
+  digits = '',
+}) => {
+  const number = collectableDigits(digits);
+  const { nameFill, codeFill } = emirate
+    ? DESIGNS[emirate]
+    : { nameFill: undefined, codeFill: undefined };
   return (
-    <View aria-hidden style={styles.plate}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Rect
-          x={2}
-          y={2}
-          width={WIDTH - 4}
-          height={HEIGHT - 4}
-          rx={emirate ? 14 : HEIGHT / 2}
-          fill={emirate ? face : COLORS.page}
-          stroke={emirate ? PLATE_COLORS.ink : COLORS.action}
-          strokeWidth={4}
-        />
-        {emirate ? (
-          <PlateFace {...attrs} emirate={emirate} />
-        ) : (
+    <>
+      {codeFill ? (
+        <Path d="M16 4h58v56H4V16A12 12 0 0 1 16 4Z" fill={PLATE_COLORS.red} />
+      ) : null}
+      {emirate ? (
+        <>
+          <Lettering text={plateCode} x={39} y={47} size={42} fill={codeFill} />
           <Lettering
-            text={leftToRight(groupedMobile(attrs.digits ?? ''))}
-            x={WIDTH / 2}
-            size={52}
-            fill={COLORS.text}
+            text={JOINED_NAMES[emirate]}
+            x={plateCode ? 154 : SHORT.width / 2}
+            y={42}
+            size={28}
+            fill={nameFill}
           />
-        )}
-      </Svg>
-    </View>
+        </>
+      ) : (
+        <Lettering
+          text={digits.slice(0, -number.length)}
+          x={SHORT.width / 2}
+          y={52}
+          size={38}
+          fill={COLORS.action}
+        />
+      )}
+      <Lettering
+        text={number}
+        x={SHORT.width / 2}
+        y={emirate ? 126 : 114}
+        size={Math.min(70, 350 / number.length)}
+        fill={emirate ? undefined : COLORS.text}
+      />
+    </>
   );
-});
+};
 
-const styles = StyleSheet.create({
-  plate: { width: '90%', maxWidth: 320, aspectRatio: WIDTH / HEIGHT },
-});
+const LongPlate: FC<Attrs & { emirate?: Emirate }> = ({ emirate, ...attrs }) =>
+  emirate ? (
+    <PlateFace {...attrs} emirate={emirate} />
+  ) : (
+    <Lettering
+      text={leftToRight(groupedMobile(attrs.digits ?? ''))}
+      x={LONG.width / 2}
+      size={52}
+      fill={COLORS.text}
+    />
+  );
+
+/** A plate in its emirate's style, or a mobile number. It is never mirrored. */
+export const Plate = memo<{ attrs: Attrs; short?: boolean }>(
+  ({ attrs, short }) => {
+    const emirate = EMIRATES.find(id => id === attrs.plateEmirate);
+    const face =
+      attrs.plateType === 'classic'
+        ? PLATE_COLORS.classicFace
+        : PLATE_COLORS.face;
+    const [{ width, height }, Face] = short
+      ? [SHORT, ShortPlate]
+      : [LONG, LongPlate];
+    return (
+      <View aria-hidden style={[styles.plate, { aspectRatio: width / height }]}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+          <Rect
+            x={2}
+            y={2}
+            width={width - 4}
+            height={height - 4}
+            rx={14}
+            fill={emirate ? face : COLORS.page}
+            stroke={emirate ? PLATE_COLORS.ink : COLORS.action}
+            strokeWidth={4}
+          />
+          <Face {...attrs} emirate={emirate} />
+        </Svg>
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({ plate: { width: '86%', maxWidth: 320 } });

@@ -24,7 +24,7 @@ export const DraftList: FC<DraftListProps> = ({ except }) => {
   const { confirm } = useFeedback();
   const go = useGo();
   const { drafts = [], discard } = useDrafts();
-  const others = drafts.filter(({ id }) => id !== except);
+  const others = drafts.filter(({ id, touched }) => touched && id !== except);
   const question = {
     title: t('post.discardDraft'),
     body: t('common.discardBody'),

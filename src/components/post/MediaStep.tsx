@@ -51,7 +51,7 @@ export const MediaStep: FC<StepProps> = ({
       ) : null}
       <Text color="muted">{t('post.media.limits', MEDIA_LIMITS)}</Text>
       <ErrorLine text={errorOf('media')} />
-      <Row wrap gap={10}>
+      <Row wrap>
         {draft.media.map((item, index) => (
           <MediaTile
             key={item.id}

@@ -13,9 +13,10 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Tag } from '../common/Tag';
 
+/** Three fit across a usual phone. */
 export const TILE = {
-  width: 120,
-  height: 120,
+  width: 112,
+  height: 112,
   borderRadius: RADIUS.row,
 } as const;
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
-import { type FC, useEffect, useRef } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { User } from '../../../domain/account/user';
 import {
   type Draft,
@@ -74,12 +74,8 @@ export const PostWizard: FC<{ user: User; initial: Draft }> = ({
   const back = result ? null : wizard.back;
   const index = DRAFT_STEPS.indexOf(draft.step);
   const StepView = STEP_VIEWS[draft.step];
-  const body = useRef<ScrollView>(null);
 
   useAndroidBack(useIsFocused() ? back : null);
-  useEffect(() => {
-    body.current?.scrollTo({ y: 0, animated: stops > 0 });
-  }, [draft.step, stops]);
 
   return (
     <Screen
@@ -106,7 +102,7 @@ export const PostWizard: FC<{ user: User; initial: Draft }> = ({
               ))}
             </Row>
           </Pinned>
-          <Body ref={body}>
+          <Body key={draft.step} attempts={stops}>
             <SuspensionBanner />
             <Section
               kicker={

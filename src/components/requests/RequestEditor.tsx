@@ -2,9 +2,9 @@ import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal'
 import { type FC, useState } from 'react';
 import { EMIRATES } from '../../../domain/catalog/emirates';
 import {
+  retitled,
   withoutTerms,
   withSearch,
-  withTitleUnderstood,
 } from '../../../domain/requests/compose';
 import {
   ANYWHERE,
@@ -78,11 +78,7 @@ export const RequestEditor: FC<RequestEditorProps> = ({ id, initial }) => {
   });
 
   const retitle = (changes: Partial<RequestInput>): void =>
-    form.set(
-      corrected
-        ? changes
-        : withTitleUnderstood({ ...values, ...changes }, !changes.category),
-    );
+    form.set(corrected ? changes : retitled(values, changes));
   const correct = (search: Search): void => {
     setCorrected(true);
     setRefining(false);
@@ -91,7 +87,7 @@ export const RequestEditor: FC<RequestEditorProps> = ({ id, initial }) => {
 
   return (
     <>
-      <Body>
+      <Body attempts={form.attempts}>
         <TextField
           {...form.text('title')}
           label={t('requests.what')}

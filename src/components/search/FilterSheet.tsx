@@ -1,5 +1,5 @@
 import { type FC, type ReactElement, useMemo, useState } from 'react';
-import { chunks } from '../../../domain/collections';
+import { chunks, unique } from '../../../domain/collections';
 import type { Category } from '../../../domain/listing/category';
 import { type Field, filterFields } from '../../../domain/listing/fields';
 import { DIGIT_RULES } from '../../../domain/search/params';
@@ -40,13 +40,9 @@ const DIGIT_EXAMPLES = {
 /** What is for sale comes first, then its price and place, then the finer points. */
 const inSheetOrder = (category: Category): Field[] => {
   const fields = filterFields(category);
-  return [
-    ...fields.filter(
-      ({ identity, shownWhen }) =>
-        identity && (!shownWhen || category === 'number'),
-    ),
-    ...fields,
-  ].filter((field, index, all) => all.indexOf(field) === index);
+  const leads = ({ identity, computed, key }: Field): boolean =>
+    Boolean(identity ?? computed) && key !== 'rentPeriod';
+  return unique([...fields.filter(leads), ...fields]);
 };
 
 export const FilterSheet: FC<FilterSheetProps> = ({

@@ -61,9 +61,7 @@ export const BoostCheckout: FC<BoostCheckoutProps> = ({
   const runningUntil = runningBoostEnd(listing, now);
   const byCard = method === 'card' && priceAED > 0;
   const isShort =
-    !byCard &&
-    user.walletBalanceFils < toFils(priceAED) &&
-    payment.phase !== 'paying';
+    !byCard && user.walletBalanceFils < toFils(priceAED) && !payment.underWay;
   const shortfall = topUpToCover(priceAED, user.walletBalanceFils);
   const preview = {
     ...cardOf(listing),

@@ -36,12 +36,6 @@ export const PaymentStatus: FC<{ payment: Payment }> = ({
 };
 
 export const PayButton: FC<{ payment: Payment } & ButtonProps> = ({
-  payment: { phase },
+  payment,
   ...button
-}) => (
-  <Button
-    {...button}
-    disabled={!useOnline()}
-    busy={phase === 'paying' || phase === 'confirming'}
-  />
-);
+}) => <Button {...button} disabled={!useOnline()} busy={payment.underWay} />;

@@ -10,7 +10,7 @@ import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useUserId } from '../../context/SessionContext';
 import type { Backend } from '../../services/backend';
-import type { Loadable, Topic } from './loadable';
+import { type Loadable, outdate, type Topic } from './loadable';
 
 /** A user's set of ids, which the phone holds whole so that any row can look itself up. */
 export interface IdSet {
@@ -71,8 +71,12 @@ export const useSetId = (
     };
     try {
       await queryClient.ensureQueryData({ ...options, networkMode: 'always' });
+      // An answer that was already on its way would undo the change.
+      const interrupted = queryClient.isFetching(options) > 0;
+      await queryClient.cancelQueries(options);
       show(included);
       await set.write(backend, userId, id, included);
+      outdate(queryClient, interrupted ? [set.topic] : []);
     } catch (error) {
       show(!included);
       toastError(error);

@@ -31,7 +31,7 @@ export const useOwnerMoves = (listing: Listing): OwnerMoves => {
 
   // An unfinished edit is taken up again, and a waiting revision is edited rather than lost.
   const edit = useAction(async () => {
-    if (!drafts?.some(draft => draft.id === id)) {
+    if (!drafts?.some(draft => draft.id === id && draft.touched)) {
       const revision =
         listing.revision && (await readDoc(backend, 'listingRevisions', id));
       await keep(draftToEdit(id, revision ?? listing));

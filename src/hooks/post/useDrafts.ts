@@ -24,7 +24,7 @@ export const useDrafts = (): Drafts => {
       store
         .update(all => [
           ...replacement,
-          ...all.filter(draft => draft.id !== id),
+          ...all.filter(draft => draft.id !== id && draft.touched),
         ])
         .catch(error => {
           device.reportCrash(error, 'storage');

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { User } from '../../../domain/account/user';
 import type { CallOutput } from '../../../domain/calls/contract';
 import { accepted, Refusal } from '../../../domain/calls/errors';
@@ -58,12 +58,18 @@ export const useWizard = (user: User, initial: Draft): Wizard => {
     onSubmit: async () => advance(),
   });
 
-  const change: Wizard['change'] = update =>
-    setValues(current =>
+  // Formik hands an updater the values last drawn, so two uploads ending at once would clash.
+  const latest = useRef(initial);
+  const change: Wizard['change'] = update => {
+    const { current } = latest;
+    const next =
       typeof update === 'function'
         ? update(current)
-        : { ...current, ...update },
-    );
+        : { ...current, ...update };
+    latest.current =
+      next.step === current.step ? { ...next, touched: true } : next;
+    void setValues(latest.current);
+  };
   const uploads = useUploads(draft, update =>
     change(current => ({ ...current, media: update(current.media) })),
   );

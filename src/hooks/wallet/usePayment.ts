@@ -1,10 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ensure } from '../../../domain/calls/errors';
 import { joinIds } from '../../../domain/data/documents';
 import { SECOND } from '../../../domain/time';
 import { outcomeOf, type PaymentOutcome } from '../../../domain/wallet/wallet';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useUserId } from '../../context/SessionContext';
 import { hasCode } from '../../services/failure';
 import {
@@ -37,6 +39,7 @@ export interface Payment {
     | 'confirming'
     | 'lost'
     | Exclude<PaymentOutcome, 'pending'>;
+  underWay: boolean;
   error: unknown;
   pay(attempt: Attempt): void;
 }
@@ -50,6 +53,8 @@ export const usePayment = (
   outdates: readonly Topic[] = [],
 ): Payment => {
   const { cardEntry } = useEnvironment().device;
+  const { toast } = useFeedback();
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const userId = useUserId() ?? '';
   const online = useOnline();
@@ -60,12 +65,18 @@ export const usePayment = (
     started ? joinIds(userId, started.key) : null,
   ).data;
   const [ended, setEnded] = useState<Payment['phase']>('idle');
+  const begunHere = useRef(false);
   const remember = (payment?: StartedPayment): Promise<void> =>
     store.update(all => ({ ...all, [purpose]: payment }));
 
   const finish = (outcome: PaymentOutcome): void => {
     if (outcome !== 'pending') {
-      setEnded(outcome);
+      // One left over from an earlier visit must not pass for the one that is about to be made.
+      if (begunHere.current) {
+        setEnded(outcome);
+      } else {
+        toast(t(`wallet.earlier.${outcome}`));
+      }
       void remember();
       outdate(queryClient, outdates);
     }
@@ -91,6 +102,7 @@ export const usePayment = (
       if (attempt.cardFils === null || cardToken) {
         const terms = JSON.stringify(attempt.terms);
         const key = started?.terms === terms ? started.key : newId();
+        begunHere.current = true;
         await remember({ key, terms });
         finish(await attempt.send(key, cardToken));
       }
@@ -110,6 +122,7 @@ export const usePayment = (
   return {
     phase:
       action.busy && ended === 'idle' ? 'paying' : started ? waiting : ended,
+    underWay: action.busy || (Boolean(started) && !isLost),
     error: isUnanswered(action.error) ? null : action.error,
     pay: action.run,
   };

@@ -18,6 +18,12 @@ const CACHE_FORMAT = '1';
 /** In characters. At three bytes each, that stays under Android's 2 MB for an entry. */
 export const CACHE_BUDGET = 600_000;
 
+/** Also a timer's delay, which overflows past 24 days. */
+export const OFFLINE_AGE = 20 * DAY;
+
+/** The user's own things, which no amount of browsing may push out. */
+const KEPT_FIRST: unknown[] = ['users', 'blocks', 'saved', 'conversations'];
+
 /** What moderators see is never written to the phone. */
 const UNSTORED_TOPIC = 'moderation';
 
@@ -33,12 +39,16 @@ export const firstPageOf = <Data>(data: Data): Data => {
     : data;
 };
 
+const rankOf = ({ queryKey }: StoredQuery): number =>
+  Number(KEPT_FIRST.includes(queryKey[0]));
+
 /** The most recent answers that fit the budget. */
 export const withinBudget = (queries: StoredQuery[]): StoredQuery[] => {
   let room = CACHE_BUDGET;
   const kept: StoredQuery[] = [];
   for (const query of [...queries].sort(
-    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    (a, b) =>
+      rankOf(b) - rankOf(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   )) {
     const state = {
       ...query.state,
@@ -84,7 +94,7 @@ export const persistCache = async (
   const options = { queryClient, persister, buster: CACHE_FORMAT };
 
   // An unreadable cache is discarded by the library, and the app starts without it.
-  await persistQueryClientRestore({ ...options, maxAge: 30 * DAY }).catch(
+  await persistQueryClientRestore({ ...options, maxAge: OFFLINE_AGE }).catch(
     () => {},
   );
   const unsubscribe = persistQueryClientSubscribe({

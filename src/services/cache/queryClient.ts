@@ -1,13 +1,15 @@
 import { QueryClient } from '@tanstack/react-query';
-import { HOUR, MINUTE } from '../../../domain/time';
+import { MINUTE } from '../../../domain/time';
 import { hasCode } from '../failure';
+import { OFFLINE_AGE } from './persistence';
 
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: MINUTE,
-        gcTime: HOUR,
+        // What leaves memory leaves the offline copy too.
+        gcTime: OFFLINE_AGE,
         retry: (failures, error) =>
           failures < 1 && hasCode(error, 'unreachable', 'busy'),
       },

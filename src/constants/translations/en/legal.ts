@@ -38,7 +38,7 @@ export const legal = {
       },
       rights: {
         title: 'Your rights',
-        body: 'You can correct your details or delete your account in Settings. Write to us for a copy of your data, or to object to how it’s used.',
+        body: 'You can correct your details or delete your account in Settings. If it is suspended, we keep a coded form of its phone and e-mail for a year. Write to us for a copy of your data, or to object to how it’s used.',
       },
     },
   },

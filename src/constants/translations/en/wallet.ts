@@ -18,6 +18,11 @@ export const wallet = {
   failed:
     'The card payment didn’t go through, and nothing was charged. Try another card.',
   lost: 'Your payment hasn’t reached us. It’s safe to try it again.',
+  earlier: {
+    succeeded: 'Your earlier payment went through.',
+    failed: 'Your earlier payment didn’t go through, and nothing was charged.',
+    refunded: 'Your earlier payment went to your wallet.',
+  },
   rows: {
     topup: 'Top-up',
     cardForBoost: 'Card payment for a boost',
