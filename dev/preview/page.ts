@@ -17,16 +17,12 @@ export const preparePage = (direction: Direction): HTMLElement => {
   }
   // On a phone, what is hidden from a screen reader can't take focus either.
   const phone = document.getElementById('phone') as HTMLElement;
-  const refresh = (): void => {
-    phone
-      .querySelectorAll<HTMLElement>('[inert]:not([aria-hidden=true])')
-      .forEach(element => (element.inert = false));
+  const refresh = (): void =>
     phone
       .querySelectorAll<HTMLElement>(
-        '[aria-hidden=true]:not([inert]):has([tabindex])',
+        '[inert]:not([aria-hidden=true]), div[aria-hidden=true]:not([inert], [style*="display: none"])',
       )
-      .forEach(element => (element.inert = true));
-  };
+      .forEach(element => (element.inert = !element.inert));
   new MutationObserver(refresh).observe(phone, {
     subtree: true,
     childList: true,

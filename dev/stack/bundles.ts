@@ -23,6 +23,7 @@ const worklets = (): esbuild.Plugin => {
     const result = await transformAsync(source, {
       filename,
       configFile: false,
+      envName: 'production',
       parserOpts: { plugins: ['jsx', 'typescript'] },
       plugins: [
         [

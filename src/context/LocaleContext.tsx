@@ -6,10 +6,15 @@ import {
   useMemo,
   useSyncExternalStore,
 } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import type { Locale } from '../../domain/locale';
 import { launchStore } from '../services/storage/stores';
-import { createWording, DIRECTIONS, type Wording } from '../utils/wording';
+import {
+  createWording,
+  DIRECTIONS,
+  i18n,
+  type Wording,
+} from '../utils/wording';
 import { useEnvironment } from './EnvironmentContext';
 import { strictContext } from './strictContext';
 
@@ -40,20 +45,20 @@ export const LocaleProvider: FC<PropsWithChildren> = ({ children }) => {
     });
   }, [device, store]);
 
+  // Called once, here: in every component it would make a screen slow to open.
+  const { t } = useTranslation('translation', { i18n, lng: locale });
   const value = useMemo<LocaleValue>(
     () => ({
-      ...createWording(locale),
+      ...createWording(locale, t),
       switchLocale: async (next, resume) => {
         await store.update(launch => ({ ...launch, locale: next, resume }));
         device.restartIn(DIRECTIONS[next]);
       },
     }),
-    [device, locale, store],
+    [device, locale, store, t],
   );
 
   return chosen === undefined ? null : (
-    <LocaleContext value={value}>
-      <I18nextProvider i18n={value.i18n}>{children}</I18nextProvider>
-    </LocaleContext>
+    <LocaleContext value={value}>{children}</LocaleContext>
   );
 };

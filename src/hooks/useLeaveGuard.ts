@@ -1,13 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/FeedbackContext';
+import { useWording } from '../context/LocaleContext';
 
 /** Asks before typed text is lost. Call the result once it is safely sent. */
 export const useLeaveGuard = (hasUnsent: boolean): (() => void) => {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const released = useRef(false);
 
   usePreventRemove(hasUnsent, async ({ data }) => {

@@ -7,20 +7,23 @@ import {
   DarkTheme,
   type InitialState,
   NavigationContainer,
+  useFocusEffect,
+  useNavigation,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   type FC,
   type ReactElement,
   type RefObject,
+  useCallback,
   useEffect,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { entriesOf } from '../../domain/collections';
 import { Dock } from '../components/home/Dock';
 import { COLORS } from '../constants/theme';
 import { useEnvironment } from '../context/EnvironmentContext';
+import { useWording } from '../context/LocaleContext';
 import { useAccountListener } from '../hooks/account/useAccount';
 import { useOutboxSender } from '../hooks/chat/useOutbox';
 import { useAlertListener } from '../hooks/inbox/useAlerts';
@@ -52,13 +55,18 @@ const renderDock = (props: BottomTabBarProps): ReactElement => (
   <Dock {...props} />
 );
 
-const Tabs: FC = () => (
-  <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={renderDock}>
-    {entriesOf(TAB_SCREENS).map(([name, load]) => (
-      <Tab.Screen key={name} name={name} getComponent={load} />
-    ))}
-  </Tab.Navigator>
-);
+/** Under a link, Home reads and draws nothing until the user comes back to it. */
+const Tabs: FC = () => {
+  const [seen, setSeen] = useState(useNavigation().isFocused);
+  useFocusEffect(useCallback(() => setSeen(true), []));
+  return seen ? (
+    <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={renderDock}>
+      {entriesOf(TAB_SCREENS).map(([name, load]) => (
+        <Tab.Screen key={name} name={name} getComponent={load} />
+      ))}
+    </Tab.Navigator>
+  ) : null;
+};
 
 /** What runs for a signed-in user, whichever screen is open. */
 const Background: FC = () => {
@@ -76,7 +84,7 @@ export interface NavigationProps {
 
 export const Navigation: FC<NavigationProps> = ({ hasLaunched }) => {
   const { device, settings } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [linking] = useState(() => linksFor(settings.linkOrigin));
   const [initialState] = useState(() => {
     const state = hasLaunched.current ? AT_HOME : launchStore().peek()?.resume;

@@ -1,7 +1,6 @@
 import MailIcon from 'lucide-react-native/icons/mail';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { checkName, type User } from '../../domain/account/user';
 import { formatPhone } from '../../domain/input/loginTarget';
 import { MembersOnly } from '../components/account/MembersOnly';
@@ -11,13 +10,14 @@ import { Menu } from '../components/common/Menu';
 import { Body, Screen } from '../components/common/Screen';
 import { TextField } from '../components/common/TextField';
 import { useFeedback } from '../context/FeedbackContext';
+import { useWording } from '../context/LocaleContext';
 import { useSetPreferences } from '../hooks/account/useAccount';
 import { useAction } from '../hooks/data/useAction';
 import { useForm } from '../hooks/useForm';
 import { useGo } from '../hooks/useGo';
 
 const AccountForm: FC<{ user: User }> = ({ user }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { toast } = useFeedback();
   const go = useGo();
   const rename = useAction(useSetPreferences(), {
@@ -66,7 +66,7 @@ const AccountForm: FC<{ user: User }> = ({ user }) => {
 };
 
 export const AccountScreen: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen header={t('account.title')}>
       <MembersOnly>{user => <AccountForm user={user} />}</MembersOnly>

@@ -1,6 +1,5 @@
 import BanIcon from 'lucide-react-native/icons/ban';
 import type { FC, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Panel, Row } from '../components/common/layout';
@@ -8,12 +7,13 @@ import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
 import { PersonName } from '../components/trust/Person';
 import { useIntent } from '../context/IntentContext';
+import { useWording } from '../context/LocaleContext';
 import { BLOCKED_USERS } from '../hooks/account/idSets';
 import { unpaged } from '../hooks/data/loadable';
 import { useIds } from '../hooks/data/useIdSet';
 
 const BlockedRow: FC<{ userId: string }> = ({ userId }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const perform = useIntent();
   return (
     <Panel>
@@ -35,7 +35,7 @@ const renderBlocked = ({ id }: { id: string }): ReactElement => (
 );
 
 export const BlockedScreen: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ids = useIds(BLOCKED_USERS);
   return (
     <Screen header={t('trust.blockedUsers')}>

@@ -1,7 +1,6 @@
 import RocketIcon from 'lucide-react-native/icons/rocket';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { User } from '../../domain/account/user';
 import { runningBoostEnd } from '../../domain/boost/boost';
 import { isOnMarket, type Listing } from '../../domain/listing/listing';
@@ -83,7 +82,7 @@ const BoostFlow: FC<{ user: User; listing: Listing }> = ({ user, listing }) => {
 };
 
 export const BoostScreen: FC<ScreenProps<'Boost'>> = ({ route }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const listing = useLiveDoc('listings', route.params.id);
   return (
     <Screen header={t('boost.title')}>

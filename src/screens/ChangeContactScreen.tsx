@@ -1,8 +1,8 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContactForm } from '../components/account/ContactForm';
 import { Body, Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
+import { useWording } from '../context/LocaleContext';
 import type { ScreenProps } from '../navigation/routes';
 
 export const ChangeContactScreen: FC<ScreenProps<'ChangeContact'>> = ({
@@ -11,7 +11,7 @@ export const ChangeContactScreen: FC<ScreenProps<'ChangeContact'>> = ({
   },
   navigation,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen header={t(`account.targets.${kind}`)}>
       <Body>

@@ -1,6 +1,5 @@
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isMember, type User } from '../../domain/account/user';
 import { MembersOnly } from '../components/account/MembersOnly';
@@ -14,13 +13,14 @@ import { Touchable } from '../components/common/Touchable';
 import { PersonName } from '../components/trust/Person';
 import { PersonMenu } from '../components/trust/PersonMenu';
 import { TOUCH } from '../constants/theme';
+import { useWording } from '../context/LocaleContext';
 import { useAccount } from '../hooks/account/useAccount';
 import { useChat } from '../hooks/chat/useChat';
 import { useGo } from '../hooks/useGo';
 import type { ScreenProps } from '../navigation/routes';
 
 const ChatRoom: FC<{ id: string; user: User }> = ({ id, user }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const chat = useChat(id, user);
   const { otherId, card, closedBy } = chat;
@@ -62,7 +62,7 @@ const ChatRoom: FC<{ id: string; user: User }> = ({ id, user }) => {
 };
 
 export const ChatScreen: FC<ScreenProps<'Chat'>> = ({ route }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const account = useAccount();
   return isMember(account) ? (
     <ChatRoom id={route.params.id} user={account} />

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import type { FC, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Conversation, previewOf } from '../../domain/chat/chat';
 import { uniqueById } from '../../domain/collections';
 import { QUERIES } from '../../domain/data/queries';
@@ -14,6 +13,7 @@ import { Header } from '../components/common/Header';
 import { Menu } from '../components/common/Menu';
 import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
+import { useWording } from '../context/LocaleContext';
 import { useLiveList } from '../hooks/data/useLive';
 import { useStored } from '../hooks/data/useStored';
 import { useHomeCategory } from '../hooks/search/useHomeCategory';
@@ -26,7 +26,7 @@ const renderChat = (chat: Conversation): ReactElement => (
 );
 
 const ChatList: FC<{ userId: string }> = ({ userId }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const [category] = useHomeCategory();
   const chats = useLiveList(QUERIES.chatsOf(userId), useIsFocused());
@@ -72,7 +72,7 @@ const ChatList: FC<{ userId: string }> = ({ userId }) => {
 };
 
 export const ChatsScreen: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen header={<Header root title={t('home.tabs.Chats')} />}>
       <MembersOnly icon={MessagesSquareIcon} body={t('chat.emptyBody')}>

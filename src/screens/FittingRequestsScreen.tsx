@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import { type FC, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { cardOf, type ListingCard } from '../../domain/listing/listing';
 import { requestsFitting } from '../../domain/requests/browse';
 import type { WantedRequest } from '../../domain/requests/request';
@@ -14,6 +13,7 @@ import { ListingRow } from '../components/listing/ListingRow';
 import { AnswerButton } from '../components/requests/AnswerButton';
 import { WantedRow } from '../components/requests/RequestSummary';
 import { useEnvironment } from '../context/EnvironmentContext';
+import { useWording } from '../context/LocaleContext';
 import { useHiddenOwners } from '../hooks/account/useHiddenOwners';
 import { unpaged } from '../hooks/data/loadable';
 import { useDoc } from '../hooks/data/useDoc';
@@ -21,7 +21,7 @@ import type { ScreenProps } from '../navigation/routes';
 
 const FittingList: FC<{ card: ListingCard }> = ({ card }) => {
   const { source } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { hiddenOwners, known } = useHiddenOwners();
   const requests = useQuery({
     queryKey: ['requests', 'fitting', card.id, hiddenOwners],
@@ -59,7 +59,7 @@ const FittingList: FC<{ card: ListingCard }> = ({ card }) => {
 export const FittingRequestsScreen: FC<ScreenProps<'FittingRequests'>> = ({
   route,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen header={t('requests.fitting')}>
       <Loaded from={useDoc('listings', route.params.id)}>

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { emptySearch } from '../../domain/search/search';
 import { SuspensionBanner } from '../components/account/SuspensionBanner';
 import { Button } from '../components/common/Button';
@@ -17,12 +16,13 @@ import {
 } from '../components/listing/CategoryTabs';
 import { SearchPill } from '../components/search/SearchPill';
 import { useIntent } from '../context/IntentContext';
+import { useWording } from '../context/LocaleContext';
 import { useHomeCategory } from '../hooks/search/useHomeCategory';
 import { useResults } from '../hooks/search/useResults';
 import { useGo } from '../hooks/useGo';
 
 export const HomeScreen: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const queryClient = useQueryClient();
   const go = useGo();
   const perform = useIntent();

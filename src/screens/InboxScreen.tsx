@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import BellIcon from 'lucide-react-native/icons/bell';
 import type { FC, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QUERIES } from '../../domain/data/queries';
 import type { Notification } from '../../domain/notifications/notification';
 import { MembersOnly } from '../components/account/MembersOnly';
@@ -12,6 +11,7 @@ import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
 import { InboxRow } from '../components/inbox/InboxRow';
 import { useEnvironment } from '../context/EnvironmentContext';
+import { useWording } from '../context/LocaleContext';
 import { useUserId } from '../context/SessionContext';
 import { useAction } from '../hooks/data/useAction';
 import { useLiveList } from '../hooks/data/useLive';
@@ -23,7 +23,7 @@ const renderRow = (notification: Notification): ReactElement => (
 );
 
 const Inbox: FC<{ userId: string }> = ({ userId }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const inbox = useLiveList(QUERIES.inbox(userId), useIsFocused());
   return (
     <PagedList
@@ -44,7 +44,7 @@ const Inbox: FC<{ userId: string }> = ({ userId }) => {
 
 export const InboxScreen: FC = () => {
   const { backend } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const userId = useUserId() ?? '';
   const hasUnread = useUnreadNotifications().length > 0;
   const markAll = useAction(() => markInboxRead(backend, userId));

@@ -1,9 +1,9 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '../components/common/layout';
 import { Body, Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { useEnvironment } from '../context/EnvironmentContext';
+import { useWording } from '../context/LocaleContext';
 import type { ScreenProps } from '../navigation/routes';
 import { leftToRight } from '../utils/bidi';
 
@@ -13,7 +13,7 @@ export const LegalScreen: FC<ScreenProps<'Legal'>> = ({
   },
 }) => {
   const { supportEmail } = useEnvironment().settings;
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen header={t(`legal.${page}.title`)}>
       <Body>

@@ -1,4 +1,4 @@
-import { type FC, useDeferredValue } from 'react';
+import type { FC } from 'react';
 import { cardOf } from '../../domain/listing/listing';
 import type { MediaItem } from '../../domain/media/media';
 import { Gone } from '../components/common/EmptyState';
@@ -26,6 +26,7 @@ import { useDoc } from '../hooks/data/useDoc';
 import { useHasId } from '../hooks/data/useIdSet';
 import { useHandedCard } from '../hooks/listing/useOpenListing';
 import { useRecordView } from '../hooks/listing/useRecordView';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 import type { ScreenProps } from '../navigation/routes';
 
 const SKELETON = [260, 110, 160];
@@ -37,13 +38,14 @@ export const ListingScreen: FC<ScreenProps<'Listing'>> = ({
 }) => {
   const { t, format } = useWording();
   const userId = useUserId();
-  const loading = useDoc('listings', id);
+  // The card's own facts paint at the tap. All else follows without holding that up.
+  const painted = useAfterPaint();
+  const loading = useDoc('listings', painted ? id : null);
   const listing = loading.data;
   const handed = useHandedCard(id);
   const card = listing === undefined ? handed : listing && cardOf(listing);
   const blocked = useHasId(BLOCKED_USERS, card?.ownerId ?? '');
-  // The first screenful paints at the tap. The rest follows without holding it up.
-  const rest = useDeferredValue(listing, null);
+
   useRecordView(listing);
 
   if (!card || blocked) {
@@ -72,18 +74,16 @@ export const ListingScreen: FC<ScreenProps<'Listing'>> = ({
   return (
     <Screen
       header={
-        <Header title="">
-          <ListingMenu card={card} />
-        </Header>
+        <Header title="">{painted ? <ListingMenu card={card} /> : null}</Header>
       }
     >
       <Body gap={22}>
         <Gallery
           facts={card}
-          media={rest?.media ?? cover}
-          drawnCover={rest?.drawnCover ?? card.category === 'number'}
+          media={listing?.media ?? cover}
+          drawnCover={listing?.drawnCover ?? card.category === 'number'}
         />
-        {rest && isOwn ? <OwnerStatus listing={rest} /> : null}
+        {listing && isOwn ? <OwnerStatus listing={listing} /> : null}
         <Overview facts={card}>
           <Row>
             <BoostTag listing={card} />
@@ -92,24 +92,24 @@ export const ListingScreen: FC<ScreenProps<'Listing'>> = ({
             </Text>
           </Row>
         </Overview>
-        {rest ? (
+        {listing ? (
           <>
-            <Particulars content={rest} />
+            <Particulars content={listing} />
             <Section title={t('listing.seller')}>
-              <PersonCard userId={rest.ownerId} />
+              <PersonCard userId={listing.ownerId} />
             </Section>
-            <GuideSection listing={rest} />
+            <GuideSection listing={listing} />
           </>
         ) : (
           <Waiting on={loading} skeleton={SKELETON.slice(2)} />
         )}
       </Body>
-      {rest ? (
+      {listing ? (
         <Footer>
           {isOwn ? (
-            <OwnerActions listing={rest} />
+            <OwnerActions listing={listing} />
           ) : (
-            <ContactBar listing={rest} />
+            <ContactBar listing={listing} />
           )}
         </Footer>
       ) : null}

@@ -1,6 +1,5 @@
 import GavelIcon from 'lucide-react-native/icons/gavel';
 import { type FC, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { entriesOf } from '../../domain/collections';
 import { tallyOf } from '../../domain/search/count';
 import { MembersOnly } from '../components/account/MembersOnly';
@@ -60,7 +59,7 @@ const Console: FC = () => {
 };
 
 export const ModerationScreen: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen header={t('moderation.title')}>
       <MembersOnly icon={GavelIcon}>

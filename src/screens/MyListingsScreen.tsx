@@ -1,6 +1,5 @@
 import TagsIcon from 'lucide-react-native/icons/tags';
 import type { FC, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QUERIES } from '../../domain/data/queries';
 import {
   cardOf,
@@ -19,6 +18,7 @@ import { ListingRow } from '../components/listing/ListingRow';
 import { OwnerActions } from '../components/mine/OwnerActions';
 import { OwnerStatus } from '../components/mine/OwnerStatus';
 import { DraftList } from '../components/post/DraftList';
+import { useWording } from '../context/LocaleContext';
 import { useList } from '../hooks/data/usePages';
 import { useGo } from '../hooks/useGo';
 import type { ScreenProps } from '../navigation/routes';
@@ -32,7 +32,7 @@ const renderListing = (listing: Listing): ReactElement => (
 );
 
 const ShelfList: FC<{ userId: string; shelf: Shelf }> = ({ userId, shelf }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   return (
     <PagedList
@@ -57,7 +57,7 @@ export const MyListingsScreen: FC<ScreenProps<'MyListings'>> = ({
   route,
   navigation,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const shelf = route.params?.shelf ?? 'live';
   return (
     <Screen header={t('mine.title')}>

@@ -1,17 +1,17 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { type FC, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Pager } from '../components/common/Pager';
 import { Screen } from '../components/common/Screen';
 import { useEnvironment } from '../context/EnvironmentContext';
+import { useWording } from '../context/LocaleContext';
 import type { ScreenProps } from '../navigation/routes';
 
 export const PhotosScreen: FC<ScreenProps<'Photos'>> = ({
   route: { params },
 }) => {
   const { Picture } = useEnvironment().device;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [zoomed, setZoomed] = useState(false);
   return (
     <Screen header={t('listing.photos')}>

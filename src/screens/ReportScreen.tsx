@@ -1,5 +1,4 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Grounds } from '../../domain/moderation/verdict';
 import { reportReasons } from '../../domain/trust/report';
 import { Button } from '../components/common/Button';
@@ -9,6 +8,7 @@ import { Text } from '../components/common/Text';
 import { GroundsFields, useGroundsForm } from '../components/trust/Grounds';
 import { useEnvironment } from '../context/EnvironmentContext';
 import { useFeedback } from '../context/FeedbackContext';
+import { useWording } from '../context/LocaleContext';
 import { useUserId } from '../context/SessionContext';
 import { useAction } from '../hooks/data/useAction';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
@@ -20,7 +20,7 @@ export const ReportScreen: FC<ScreenProps<'Report'>> = ({
   navigation,
 }) => {
   const { backend } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { toast } = useFeedback();
   const userId = useUserId() ?? '';
   const send = useAction(

@@ -1,6 +1,5 @@
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WantedRequest } from '../../domain/requests/request';
 import { decodeSearch } from '../../domain/search/params';
 import { EmptyState } from '../components/common/EmptyState';
@@ -16,6 +15,7 @@ import { RequestSummary } from '../components/requests/RequestSummary';
 import { BlockedState } from '../components/trust/BlockedState';
 import { PersonCard } from '../components/trust/Person';
 import { useSafetyItems } from '../components/trust/useSafetyItems';
+import { useWording } from '../context/LocaleContext';
 import { useUserId } from '../context/SessionContext';
 import { BLOCKED_USERS } from '../hooks/account/idSets';
 import { useDoc } from '../hooks/data/useDoc';
@@ -24,7 +24,7 @@ import { useResults } from '../hooks/search/useResults';
 import type { ScreenProps } from '../navigation/routes';
 
 const RequestPage: FC<{ request: WantedRequest }> = ({ request }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const userId = useUserId();
   const isOwn = userId === request.ownerId;
   return (
@@ -66,7 +66,7 @@ const RequestMenu: FC<{ request: WantedRequest }> = ({ request }) => (
 );
 
 export const RequestScreen: FC<ScreenProps<'Request'>> = ({ route }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const userId = useUserId();
   const loading = useDoc('requests', route.params.id);
   const request = loading.data;

@@ -1,7 +1,6 @@
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QUERIES } from '../../domain/data/queries';
 import { MembersOnly } from '../components/account/MembersOnly';
 import { Button } from '../components/common/Button';
@@ -12,13 +11,14 @@ import { Segments } from '../components/common/Segments';
 import { RequestBrowser } from '../components/requests/RequestBrowser';
 import { renderRequest } from '../components/requests/RequestSummary';
 import { useIntent } from '../context/IntentContext';
+import { useWording } from '../context/LocaleContext';
 import { useList } from '../hooks/data/usePages';
 import type { ScreenProps } from '../navigation/routes';
 
 const TABS = ['browse', 'mine'] as const;
 
 const OwnRequests: FC<{ userId: string }> = ({ userId }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <PagedList
       list={useList(QUERIES.requestsOf(userId))}
@@ -38,7 +38,7 @@ export const RequestsScreen: FC<ScreenProps<'Requests'>> = ({
   route,
   navigation,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const perform = useIntent();
   const tab = route.params?.tab === 'mine' ? 'mine' : 'browse';
   return (

@@ -1,17 +1,17 @@
 import HeartIcon from 'lucide-react-native/icons/heart';
 import { type FC, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MembersOnly } from '../components/account/MembersOnly';
 import { Header } from '../components/common/Header';
 import { Pinned, Screen } from '../components/common/Screen';
 import { Segments } from '../components/common/Segments';
 import { SavedListings } from '../components/saved/SavedListings';
 import { SavedSearchList } from '../components/saved/SavedSearchList';
+import { useWording } from '../context/LocaleContext';
 
 const TABS = ['listings', 'searches'] as const;
 
 export const SavedScreen: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [tab, setTab] = useState<(typeof TABS)[number]>('listings');
   return (
     <Screen header={<Header root title={t('home.tabs.Saved')} />}>

@@ -2,7 +2,6 @@ import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import StarIcon from 'lucide-react-native/icons/star';
 import TagsIcon from 'lucide-react-native/icons/tags';
 import { type FC, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../domain/account/user';
 import { QUERIES } from '../../domain/data/queries';
 import type { Review } from '../../domain/trust/review';
@@ -111,7 +110,7 @@ export const SellerScreen: FC<ScreenProps<'Seller'>> = ({
     params: { id },
   },
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const profile = useDoc('profiles', id);
   const blocked = useHasId(BLOCKED_USERS, id);
   const isSelf = useUserId() === id;

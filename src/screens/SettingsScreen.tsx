@@ -3,7 +3,6 @@ import BellOffIcon from 'lucide-react-native/icons/bell-off';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isMember, type User } from '../../domain/account/user';
 import { toggled } from '../../domain/collections';
 import { NOTIFICATION_TYPES } from '../../domain/notifications/notification';
@@ -16,13 +15,14 @@ import { Menu } from '../components/common/Menu';
 import { Body, Screen } from '../components/common/Screen';
 import { ToggleRow } from '../components/common/ToggleRow';
 import { NOTIFICATION_ICONS } from '../components/inbox/InboxRow';
+import { useWording } from '../context/LocaleContext';
 import { useAccount, useSetPreferences } from '../hooks/account/useAccount';
 import { useSignOut } from '../hooks/account/useSignOut';
 import { useAlertPermission } from '../hooks/inbox/useAlerts';
 import { useGo } from '../hooks/useGo';
 
 const AlertSettings: FC<{ user: User }> = ({ user: { muted } }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { choice, enable } = useAlertPermission();
   const setPreferences = useSetPreferences();
   return (
@@ -60,7 +60,7 @@ const AlertSettings: FC<{ user: User }> = ({ user: { muted } }) => {
 };
 
 export const SettingsScreen: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const signOut = useSignOut();
   const account = useAccount();

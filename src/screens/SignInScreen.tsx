@@ -1,5 +1,4 @@
 import { type FC, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isMember } from '../../domain/account/user';
 import { CodeForm } from '../components/account/CodeForm';
 import { Registration } from '../components/account/Registration';
@@ -11,6 +10,7 @@ import { Skeleton } from '../components/common/Skeleton';
 import { Text } from '../components/common/Text';
 import { useEnvironment } from '../context/EnvironmentContext';
 import { useIntent } from '../context/IntentContext';
+import { useWording } from '../context/LocaleContext';
 import { useAccount } from '../hooks/account/useAccount';
 import { useCodeFlow } from '../hooks/account/useCodeFlow';
 import type { ScreenProps } from '../navigation/routes';
@@ -21,7 +21,7 @@ export const SignInScreen: FC<ScreenProps<'SignIn'>> = ({
   navigation,
 }) => {
   const { backend } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const account = useAccount();
   const isDone = isMember(account);
   const perform = useIntent();

@@ -3,7 +3,6 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { FC, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { User } from '../../domain/account/user';
 import { QUERIES } from '../../domain/data/queries';
 import type { WalletTxn } from '../../domain/wallet/wallet';
@@ -66,7 +65,7 @@ const Ledger: FC<{ user: User }> = ({ user }) => {
 };
 
 export const WalletScreen: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen header={t('wallet.title')}>
       <MembersOnly icon={WalletIcon}>

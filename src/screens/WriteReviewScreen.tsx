@@ -1,5 +1,4 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { checkReview } from '../../domain/trust/review';
 import { Button } from '../components/common/Button';
 import { Failure } from '../components/common/ErrorLine';
@@ -9,6 +8,7 @@ import { TextField } from '../components/common/TextField';
 import { PersonName } from '../components/trust/Person';
 import { StarPicker } from '../components/trust/Stars';
 import { useFeedback } from '../context/FeedbackContext';
+import { useWording } from '../context/LocaleContext';
 import { useCall } from '../hooks/data/useAction';
 import { useForm } from '../hooks/useForm';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
@@ -20,7 +20,7 @@ export const WriteReviewScreen: FC<ScreenProps<'WriteReview'>> = ({
   },
   navigation,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { toast } = useFeedback();
   const post = useCall('postReview', {
     inline: true,

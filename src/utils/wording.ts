@@ -1,5 +1,5 @@
 import 'intl-pluralrules';
-import { createInstance, type i18n, type TFunction } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import { type ErrorCode, Refusal } from '../../domain/calls/errors';
 import type { Problem } from '../../domain/input/checks';
 import type { Locale } from '../../domain/locale';
@@ -13,29 +13,48 @@ export const DIRECTIONS: Record<Locale, Direction> = { en: 'ltr', ar: 'rtl' };
 export interface Wording {
   locale: Locale;
   isRTL: boolean;
-  i18n: i18n;
+
   t: TFunction;
   format: Formats;
   errorText(error: unknown): string;
   problemText(problem: Problem | undefined): string | undefined;
 }
 
-export const createWording = (locale: Locale): Wording => {
-  const instance = createInstance();
-  void instance.init({
-    lng: locale,
-    resources: { [locale]: { translation: TRANSLATIONS[locale] } },
-    initAsync: false,
-    // React Native shows text as text, so there is nothing to escape for.
-    interpolation: { escapeValue: false },
-  });
-  const { t } = instance;
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  fallbackLng: false,
+  resources: {
+    en: { translation: TRANSLATIONS.en },
+    ar: { translation: TRANSLATIONS.ar },
+  },
+  initAsync: false,
+  // React Native shows text as text, so there is nothing to escape for.
+  interpolation: { escapeValue: false },
+});
+/** Every row of a list asks for the same fixed texts, and a look-up isn't cheap. */
+const remembering = (translate: TFunction): TFunction => {
+  const known = new Map<string, string>();
+  const lookUp = translate as (key: string, options?: object) => string;
+  return ((key: string, options?: object) => {
+    if (!options && !known.has(key)) {
+      known.set(key, lookUp(key));
+    }
+    return options ? lookUp(key, options) : known.get(key);
+  }) as TFunction;
+};
+
+export const createWording = (
+  locale: Locale,
+  translate = i18n.getFixedT(locale),
+): Wording => {
+  const t = remembering(translate);
   const format = createFormats(locale, t);
 
   return {
     locale,
     isRTL: DIRECTIONS[locale] === 'rtl',
-    i18n: instance,
     t,
     format,
     errorText: error => {

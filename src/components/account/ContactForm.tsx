@@ -1,6 +1,6 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useCodeFlow } from '../../hooks/account/useCodeFlow';
 import { call } from '../../services/calls';
 import { CodeForm } from './CodeForm';
@@ -11,7 +11,7 @@ export const ContactForm: FC<{ kind: 'phone' | 'email'; onDone?(): void }> = ({
   onDone,
 }) => {
   const { backend } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const flow = useCodeFlow(proof =>
     call(backend, 'changeContact', proof).then(onDone),
   );

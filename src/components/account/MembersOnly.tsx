@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { FC, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isMember, type User } from '../../../domain/account/user';
+import { useWording } from '../../context/LocaleContext';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useGo } from '../../hooks/useGo';
 import { Button } from '../common/Button';
@@ -14,7 +14,7 @@ export const SignInPrompt: FC<{ icon: LucideIcon; body: string }> = ({
   icon,
   body,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   return (
     <EmptyState icon={icon} title={t('account.signInFirst')} body={body}>
@@ -37,7 +37,7 @@ export const MembersOnly: FC<MembersOnlyProps> = ({
   body,
   children,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const account = useAccount();
   if (isMember(account)) {
     return children(account);

@@ -3,7 +3,6 @@ import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import { type FC, memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Millis } from '../../../domain/time';
 import { COLORS, RADIUS, TINTS } from '../../constants/theme';
@@ -67,7 +66,7 @@ export const QueuedBubble: FC<{
   message: QueuedMessage;
   outbox: ChatOutbox;
 }> = ({ message, outbox }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <>
       <Bubble

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import XIcon from 'lucide-react-native/icons/x';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CENTRED, COLORS, RADIUS, TINTS, TOUCH } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -28,7 +28,7 @@ export const Chip: FC<ChipProps> = ({
   removable,
   icon,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const lit = selected || removable;
   const color = lit ? 'action' : 'text';
   return (

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import type { FC, PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   CENTRED,
@@ -10,6 +9,7 @@ import {
   TINTS,
   type Tone,
 } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useGo } from '../../hooks/useGo';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -48,7 +48,7 @@ export const EmptyState: FC<EmptyStateProps> = ({
 
 /** For something that was deleted, or that this user may not see. */
 export const Gone: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   return (
     <EmptyState

@@ -6,8 +6,8 @@ import {
   type ReactNode,
   useEffect,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -16,7 +16,7 @@ const Crashed: FC<{ error: unknown; onReset(): void }> = ({
   onReset,
 }) => {
   const { device } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   useEffect(() => device.reportCrash(error, 'screen'), [device, error]);
   return (
     <EmptyState

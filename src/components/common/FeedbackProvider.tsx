@@ -5,7 +5,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '../../../domain/time';
@@ -33,7 +32,7 @@ const Dialog: FC<Asked> = ({
   destructive,
   answer,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   useAndroidBack(() => answer(false));
   useAnnouncement(title);
   return (

@@ -1,7 +1,7 @@
 import type { FC, PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLORS, RADIUS } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useRevealed } from '../../hooks/useReveal';
 import { ErrorLine } from './ErrorLine';
 import { Column } from './layout';
@@ -24,7 +24,7 @@ export const FieldFrame: FC<FieldFrameProps> = ({
   grow,
   children,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const frame = useRevealed(Boolean(error));
   return (
     <Column ref={frame} gap={6} grow={grow} style={styles.frame}>

@@ -1,8 +1,8 @@
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import type { FC, PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MARGIN } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useGo } from '../../hooks/useGo';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
@@ -16,7 +16,7 @@ export interface HeaderProps extends PropsWithChildren {
 }
 
 export const Header: FC<HeaderProps> = ({ title, root, onBack, children }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   return (
     <Row gap={4} style={[styles.header, root && styles.root]}>

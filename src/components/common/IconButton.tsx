@@ -1,5 +1,4 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import {
   CENTRED,
@@ -8,6 +7,7 @@ import {
   RADIUS,
   TOUCH,
 } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconProps } from './Icon';
 import { Touchable } from './Touchable';
@@ -30,7 +30,7 @@ export const IconButton: FC<IconButtonProps> = ({
   style,
   ...icon
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Touchable
       aria-label={

@@ -1,13 +1,13 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CENTRED, RADIUS, SURFACE, TOUCH } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useSwitchLanguage } from '../../hooks/useSwitchLanguage';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export const LanguageSwitch: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Touchable
       aria-label={t('common.otherLanguage')}

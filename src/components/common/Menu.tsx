@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import { type FC, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Color, COLORS, SURFACE } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -70,7 +70,7 @@ export const MenuButton: FC<{ items: MenuItems; ground?: Color }> = ({
   items,
   ground,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [open, setOpen] = useState(false);
   const closingFirst = (item: MenuItem): MenuItem => ({
     ...item,

@@ -8,7 +8,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   RefreshControl,
@@ -16,6 +15,7 @@ import {
   View,
 } from 'react-native';
 import { COLORS, MARGIN } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import type { Paged } from '../../hooks/data/loadable';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
@@ -38,7 +38,7 @@ export interface PagedListProps<Item> {
 }
 
 export const ListEnd: FC<{ list: Paged<unknown> }> = ({ list }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   if (list.isLoadingMore) {
     return (

@@ -1,7 +1,6 @@
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   Carousel,
@@ -10,6 +9,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import { SECOND } from '../../../domain/time';
 import { COLORS, MARGIN, RADIUS } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMayMove } from '../../hooks/useMayMove';
 import { IconButton } from './IconButton';
@@ -47,7 +47,7 @@ export const Pager = <Item,>({
   style,
   testID,
 }: PagerProps<Item>): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [size, onLayout] = useLayoutSize();
   const [current, setCurrent] = useState(initialIndex);
   const carousel = useRef<CarouselRef>(null);

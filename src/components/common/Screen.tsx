@@ -1,9 +1,9 @@
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { FC, PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, MARGIN, TINTS } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
@@ -19,7 +19,7 @@ export interface ScreenFrameProps extends PropsWithChildren {
 }
 
 const OfflineStrip: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   useAnnouncement(t('common.offline'));
   return (
     <Row role="status" style={styles.offline}>

@@ -13,7 +13,6 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   Pressable,
@@ -23,6 +22,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, MARGIN, RADIUS } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
@@ -54,7 +54,7 @@ export const Sheet: FC<SheetProps> = ({
   footer,
   children,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const mounted = useRef(true);

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SURFACE } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { Column } from './layout';
 
 export interface SkeletonProps {
@@ -12,7 +12,7 @@ export interface SkeletonProps {
 const ROWS = [124, 124, 124, 124];
 
 export const Skeleton: FC<SkeletonProps> = ({ heights = ROWS }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Column
       gap={12}

@@ -3,7 +3,6 @@ import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import {
   CONTACT_METHODS,
@@ -11,6 +10,7 @@ import {
   type Listing,
 } from '../../../domain/listing/listing';
 import { useIntent } from '../../context/IntentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useAction } from '../../hooks/data/useAction';
 import { endedText } from '../../utils/describeListing';
 import { Button } from '../common/Button';
@@ -33,7 +33,7 @@ const ContactButton: FC<{ listing: Listing; method: ContactMethod }> = ({
   listing,
   method,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const perform = useIntent();
   const reach = useAction(() =>
     perform({ type: method, listingId: listing.id, title: listing.title }),
@@ -53,7 +53,7 @@ const ContactButton: FC<{ listing: Listing; method: ContactMethod }> = ({
 };
 
 export const ContactBar: FC<{ listing: Listing }> = ({ listing }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ended = endedText(t, listing);
   return ended ? (
     <Text type="heading" color="muted" centred>

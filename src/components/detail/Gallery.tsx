@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import PlayIcon from 'lucide-react-native/icons/play';
 import { type FC, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListingFacts } from '../../../domain/listing/listing';
 import type { MediaItem } from '../../../domain/media/media';
 import { CENTRED, COLORS, MARGIN } from '../../constants/theme';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useGo } from '../../hooks/useGo';
 import { Button } from '../common/Button';
 import { Pager } from '../common/Pager';
@@ -26,7 +26,7 @@ const VideoPage: FC<{ url: string; poster?: string; current: boolean }> = ({
   current,
 }) => {
   const { Picture, VideoPlayer } = useEnvironment().device;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const focused = useIsFocused();
   const [started, setStarted] = useState(false);
   return started ? (
@@ -50,7 +50,7 @@ const VideoPage: FC<{ url: string; poster?: string; current: boolean }> = ({
 
 export const Gallery: FC<GalleryProps> = ({ facts, media, drawnCover }) => {
   const { Picture } = useEnvironment().device;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const photos = media.filter(({ type }) => type === 'image');
   const urls = photos.map(({ url }) => url);

@@ -1,5 +1,4 @@
 import { type FC, memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ATTR_FIELDS } from '../../../domain/listing/fields';
 import type {
@@ -39,7 +38,7 @@ const Specifications: FC<{ facts: ListingFacts }> = ({
 /** Specifications, description and map. */
 export const Particulars = memo<{ content: ListingContent }>(({ content }) => {
   const { PinMap } = useEnvironment().device;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const pin = { lat: content.lat, lng: content.lng };
   return (
     <>

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Listing } from '../../../domain/listing/listing';
+import { useWording } from '../../context/LocaleContext';
 import { usePriceGuide } from '../../hooks/listing/usePriceGuide';
 import { Section } from '../common/Section';
 import { CardStrip } from '../listing/CardStrip';
@@ -9,7 +9,7 @@ import { GuideChart } from './GuideChart';
 const SIMILAR_SHOWN = 8;
 
 export const GuideSection: FC<{ listing: Listing }> = ({ listing }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const guide = usePriceGuide(listing);
   return guide ? (
     <>

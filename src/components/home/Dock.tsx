@@ -6,10 +6,10 @@ import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CENTRED, COLORS, DOCK, RADIUS, SURFACE } from '../../constants/theme';
 import { useIntent } from '../../context/IntentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useUnreadChats } from '../../hooks/inbox/useUnread';
 import type { TabRoutes } from '../../navigation/routes';
 import { CountBadge } from '../common/CountBadge';
@@ -27,7 +27,7 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
 };
 
 export const Dock: FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const perform = useIntent();
   const unreadChats = useUnreadChats().length;
 

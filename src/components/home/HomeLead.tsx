@@ -1,11 +1,11 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Category } from '../../../domain/listing/category';
 import type { Sort } from '../../../domain/search/search';
 import { RADIUS, SURFACE, TINTS } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useOpenListing } from '../../hooks/listing/useOpenListing';
 import { useShowcase } from '../../hooks/search/useShowcase';
 import { useGo } from '../../hooks/useGo';
@@ -21,7 +21,7 @@ import { PosterCard } from '../listing/PosterCard';
 
 /** What Home shows above the newest listings. */
 export const HomeLead: FC<{ category: Category }> = ({ category }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const open = useOpenListing();
   const vip = useShowcase('carousel', category);

@@ -1,6 +1,6 @@
 import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../../context/LocaleContext';
 import { useAlertPermission } from '../../hooks/inbox/useAlerts';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -8,7 +8,7 @@ import { Row } from '../common/layout';
 
 /** Our own question before the system's, which can be asked only once. */
 export const AlertsPrompt: FC<{ body: string }> = ({ body }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { choice, enable, decline } = useAlertPermission();
   return choice === 'unasked' ? (
     <Banner icon={BellRingIcon} body={body}>

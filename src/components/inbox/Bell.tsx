@@ -1,12 +1,12 @@
 import BellIcon from 'lucide-react-native/icons/bell';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIntent } from '../../context/IntentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useUnreadNotifications } from '../../hooks/inbox/useUnread';
 import { IconButton } from '../common/IconButton';
 
 export const Bell: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const perform = useIntent();
   return (
     <IconButton

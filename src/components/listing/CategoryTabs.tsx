@@ -3,8 +3,8 @@ import Building2Icon from 'lucide-react-native/icons/building-2';
 import CarFrontIcon from 'lucide-react-native/icons/car-front';
 import HashIcon from 'lucide-react-native/icons/hash';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CATEGORIES, type Category } from '../../../domain/listing/category';
+import { useWording } from '../../context/LocaleContext';
 import { Segments } from '../common/Segments';
 
 export const CATEGORY_ICONS: Record<Category, LucideIcon> = {
@@ -17,7 +17,7 @@ export const CategoryTabs: FC<{
   value: Category;
   onChange(category: Category): void;
 }> = props => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Segments
       {...props}

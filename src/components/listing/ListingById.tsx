@@ -1,7 +1,7 @@
 import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { cardOf, isPublic } from '../../../domain/listing/listing';
+import { useWording } from '../../context/LocaleContext';
 import { useHiddenOwners } from '../../hooks/account/useHiddenOwners';
 import { useDoc } from '../../hooks/data/useDoc';
 import { useOnline } from '../../hooks/data/useOnline';
@@ -17,7 +17,7 @@ import { SaveButton } from './SaveButton';
 /** A listing's row from its id alone. What has left the market is greyed out. */
 export const ListingById = memo<{ id: string; withoutHeart?: boolean }>(
   ({ id, withoutHeart }) => {
-    const { t } = useTranslation();
+    const { t } = useWording();
     const online = useOnline();
     const { hiddenOwners } = useHiddenOwners();
     const {

@@ -1,7 +1,7 @@
 import HeartIcon from 'lucide-react-native/icons/heart';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIntent } from '../../context/IntentContext';
+import { useWording } from '../../context/LocaleContext';
 import { SAVED_LISTINGS } from '../../hooks/account/idSets';
 import { useHasId } from '../../hooks/data/useIdSet';
 import { IconButton, type IconButtonProps } from '../common/IconButton';
@@ -9,7 +9,7 @@ import { IconButton, type IconButtonProps } from '../common/IconButton';
 export const SaveButton: FC<
   { listingId: string } & Pick<IconButtonProps, 'ground' | 'style'>
 > = ({ listingId, ...look }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const saved = useHasId(SAVED_LISTINGS, listingId);
   const perform = useIntent();
   return (

@@ -6,9 +6,9 @@ import RocketIcon from 'lucide-react-native/icons/rocket';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canMove } from '../../../domain/listing/lifecycle';
 import { isOnMarket, type Listing } from '../../../domain/listing/listing';
+import { useWording } from '../../context/LocaleContext';
 import { useOwnerMoves } from '../../hooks/listing/useOwnerMoves';
 import { useGo } from '../../hooks/useGo';
 import { Button } from '../common/Button';
@@ -17,7 +17,7 @@ import { MenuButton, type MenuItems } from '../common/Menu';
 
 /** The first two things that an owner can do are buttons, and the rest a menu. */
 export const OwnerActions: FC<{ listing: Listing }> = ({ listing }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const moves = useOwnerMoves(listing);
   const { id, status } = listing;

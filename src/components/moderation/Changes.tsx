@@ -1,5 +1,4 @@
 import type { FC, PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { entriesOf } from '../../../domain/collections';
 import { ATTR_FIELDS, type FieldKey } from '../../../domain/listing/fields';
@@ -33,7 +32,7 @@ const Side: FC<PropsWithChildren<{ side: 'before' | 'after' }>> = ({
   side,
   children,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const tone = side === 'before' ? 'bad' : 'good';
   return (
     <Column gap={2} style={[styles.side, { backgroundColor: TINTS[tone] }]}>

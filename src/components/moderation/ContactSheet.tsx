@@ -1,8 +1,8 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ListingBody } from '../../../domain/listing/listing';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useGo } from '../../hooks/useGo';
 import { Row } from '../common/layout';
 import { Touchable } from '../common/Touchable';
@@ -11,7 +11,7 @@ import { Cover } from '../listing/Cover';
 /** Every picture and video of a listing at once, so that none is approved unseen. */
 export const ContactSheet: FC<{ body: ListingBody }> = ({ body }) => {
   const { Picture, VideoPlayer } = useEnvironment().device;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const urls = body.media
     .filter(({ type }) => type === 'image')

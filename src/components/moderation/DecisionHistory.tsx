@@ -1,6 +1,5 @@
 import GavelIcon from 'lucide-react-native/icons/gavel';
 import type { FC, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { QUERIES } from '../../../domain/data/queries';
 import type { Decision, LogEntry } from '../../../domain/moderation/log';
@@ -73,7 +72,7 @@ const renderEntry = (entry: LogEntry): ReactElement => (
 );
 
 export const DecisionHistory: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <PagedList
       list={useList(QUERIES.history(), { moderating: true })}

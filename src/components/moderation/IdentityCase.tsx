@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { REASONS_FOR } from '../../../domain/moderation/verdict';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../../domain/trust/identity';
 import { RADIUS } from '../../constants/theme';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import { call } from '../../services/calls';
 import { Waiting } from '../common/Loaded';
 import { type CaseProps, VerdictCard } from './VerdictCard';
@@ -18,7 +18,7 @@ export const IdentityCase: FC<CaseProps<IdentityCheck>> = ({
   onDecide,
 }) => {
   const { backend, device } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const images = useQuery({
     queryKey: ['moderation', 'identity', id],
     queryFn: () => call(backend, 'identityImages', { id }),

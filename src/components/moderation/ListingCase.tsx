@@ -2,7 +2,6 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QUERIES } from '../../../domain/data/queries';
 import { readFirst } from '../../../domain/data/scan';
 import { priceVerdict } from '../../../domain/guide/verdict';
@@ -33,7 +32,7 @@ import { type CaseProps, VerdictCard } from './VerdictCard';
 
 const Hints: FC<{ advert: Listing | ListingRevision }> = ({ advert }) => {
   const { source } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const keys = twinKeys(advert);
   const twins = useQuery({
     queryKey: ['moderation', 'twins', keys],
@@ -82,7 +81,7 @@ export const ListingCase: FC<CaseProps<Listing>> = ({
   item: listing,
   onDecide,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { backend } = useEnvironment();
   // Keyed by version, so that a verdict is never given on a revision held from before.
   const revision = useQuery({

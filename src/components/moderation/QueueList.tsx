@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import type { FC, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Documents } from '../../../domain/data/documents';
 import { HOUR } from '../../../domain/time';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import { type QueueName, useQueue } from '../../hooks/moderation/useQueue';
 import { call } from '../../services/calls';
 import { SEPARATOR } from '../../utils/describeListing';
@@ -21,7 +21,7 @@ export interface QueueListProps<Name extends QueueName> {
 
 const MissingProviders: FC = () => {
   const { backend, device } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const onServer =
     useQuery({
       queryKey: ['settings', 'providers'],
@@ -49,7 +49,7 @@ export const QueueList = <Name extends QueueName>({
   name,
   Case,
 }: QueueListProps<Name>): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { items, decide } = useQueue(name);
   return (
     <PagedList

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { cardOf } from '../../../domain/listing/listing';
 import { type Report, reportReasons } from '../../../domain/trust/report';
+import { useWording } from '../../context/LocaleContext';
 import { useDoc } from '../../hooks/data/useDoc';
 import { endedText } from '../../utils/describeListing';
 import { Row } from '../common/layout';
@@ -16,7 +16,7 @@ export const ReportCase: FC<CaseProps<Report>> = ({
   item: report,
   onDecide,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { targetType, targetId } = report;
   const listing = useDoc(
     'listings',

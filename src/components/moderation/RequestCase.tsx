@@ -1,9 +1,9 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { contactDetailsIn } from '../../../domain/input/contactDetails';
 import { REASONS_FOR } from '../../../domain/moderation/verdict';
 import type { WantedRequest } from '../../../domain/requests/request';
+import { useWording } from '../../context/LocaleContext';
 import { Banner } from '../common/Banner';
 import { RequestSummary } from '../requests/RequestSummary';
 import { type CaseProps, VerdictCard } from './VerdictCard';
@@ -12,7 +12,7 @@ export const RequestCase: FC<CaseProps<WantedRequest>> = ({
   item: request,
   onDecide,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <VerdictCard
       ownerId={request.ownerId}

@@ -1,10 +1,10 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../../domain/listing/category';
 import { withCategory } from '../../../domain/listing/draft';
 import { CENTRED, RADIUS, SURFACE, TINTS } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import type { Wizard } from '../../hooks/post/useWizard';
 import { Icon } from '../common/Icon';
 import { Column } from '../common/layout';
@@ -18,7 +18,7 @@ export interface StepProps {
 }
 
 export const CategoryStep: FC<StepProps> = ({ wizard: { draft, change } }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <>
       {CATEGORIES.map(category => (

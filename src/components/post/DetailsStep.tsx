@@ -1,11 +1,11 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ATTR_FIELDS,
   type AttrKey,
   type Field,
   isShown,
 } from '../../../domain/listing/fields';
+import { useWording } from '../../context/LocaleContext';
 import { Row } from '../common/layout';
 import { TextField } from '../common/TextField';
 import { AttrInput } from './AttrInput';
@@ -24,7 +24,7 @@ const inLines = (fields: Field<AttrKey>[]): Field<AttrKey>[][] =>
   }, []);
 
 export const DetailsStep: FC<StepProps> = ({ wizard }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { draft, change, errorOf } = wizard;
   const fields = ATTR_FIELDS[draft.category].filter(
     field => !field.computed && isShown(field, draft.attrs),

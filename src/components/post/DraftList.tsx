@@ -1,9 +1,9 @@
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SURFACE } from '../../constants/theme';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useWording } from '../../context/LocaleContext';
 import { useDrafts } from '../../hooks/post/useDrafts';
 import { useGo } from '../../hooks/useGo';
 import { FieldFrame } from '../common/FieldFrame';
@@ -20,7 +20,7 @@ export interface DraftListProps {
 }
 
 export const DraftList: FC<DraftListProps> = ({ except }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { confirm } = useFeedback();
   const go = useGo();
   const { drafts = [], discard } = useDrafts();

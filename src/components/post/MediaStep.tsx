@@ -3,12 +3,12 @@ import ImagePlusIcon from 'lucide-react-native/icons/image-plus';
 import VideoIcon from 'lucide-react-native/icons/video';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { checkAttrs } from '../../../domain/listing/checkAttrs';
 import { MEDIA_LIMITS } from '../../../domain/media/media';
 import { CENTRED, COLORS, RADIUS } from '../../constants/theme';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useOnline } from '../../hooks/data/useOnline';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -26,7 +26,7 @@ export const MediaStep: FC<StepProps> = ({
   wizard: { draft, change, errorOf, uploads },
 }) => {
   const { mediaStore } = useEnvironment().device;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   const hasRoom = uploads.roomFor('image') > 0;
 

@@ -3,11 +3,11 @@ import PlayIcon from 'lucide-react-native/icons/play';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import XIcon from 'lucide-react-native/icons/x';
 import { type FC, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DraftMedia } from '../../../domain/listing/draft';
 import { COLORS, RADIUS } from '../../constants/theme';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import type { Uploads } from '../../hooks/post/useUploads';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
@@ -41,7 +41,7 @@ const useThumbnail = ({ id, type, url }: DraftMedia): string | null => {
 
 export const MediaTile: FC<MediaTileProps> = ({ item, position, uploads }) => {
   const { Picture } = useEnvironment().device;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const thumbnail = useThumbnail(item);
   const progress = uploads.progress[item.id] ?? 0;
   const name =

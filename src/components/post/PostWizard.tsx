@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { User } from '../../../domain/account/user';
 import {
@@ -10,6 +9,7 @@ import {
   type DraftStep,
 } from '../../../domain/listing/draft';
 import { COLORS, RADIUS } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { useWizard } from '../../hooks/post/useWizard';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useGo } from '../../hooks/useGo';
@@ -42,7 +42,7 @@ const STEP_VIEWS: Record<DraftStep, FC<StepProps>> = {
 const NUMBERED_STEPS = DRAFT_STEPS.filter(step => step !== 'review');
 
 const Submitted: FC<{ waiting: boolean }> = ({ waiting }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   return (
     <Body>
@@ -68,7 +68,7 @@ export const PostWizard: FC<{ user: User; initial: Draft }> = ({
   user,
   initial,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const wizard = useWizard(user, initial);
   const { draft, result, stops } = wizard;
   const back = result ? null : wizard.back;

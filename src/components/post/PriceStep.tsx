@@ -1,10 +1,10 @@
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { parseAmount } from '../../../domain/input/amount';
 import { checkAttrs } from '../../../domain/listing/checkAttrs';
 import { needsPhone } from '../../../domain/listing/checkListing';
 import { CONTACT_METHODS } from '../../../domain/listing/listing';
+import { useWording } from '../../context/LocaleContext';
 import { usePriceGuide } from '../../hooks/listing/usePriceGuide';
 import { ContactForm } from '../account/ContactForm';
 import { Banner } from '../common/Banner';
@@ -19,7 +19,7 @@ import type { StepProps } from './CategoryStep';
 export const PriceStep: FC<StepProps> = ({
   wizard: { user, draft, change, errorOf },
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { category, contact } = draft;
   const { attrs } = checkAttrs(category, draft.attrs, Date.now());
   const guide = usePriceGuide({

@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../../context/LocaleContext';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useGo } from '../../hooks/useGo';
 import { hasCode } from '../../services/failure';
@@ -10,7 +10,7 @@ import { Text } from '../common/Text';
 import type { StepProps } from './CategoryStep';
 
 export const WizardFooter: FC<StepProps> = ({ wizard }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const online = useOnline();
   const { draft, uploads, submit } = wizard;

@@ -1,7 +1,7 @@
 import CheckIcon from 'lucide-react-native/icons/check';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WantedRequest } from '../../../domain/requests/request';
+import { useWording } from '../../context/LocaleContext';
 import { useCall } from '../../hooks/data/useAction';
 import { Button } from '../common/Button';
 import { Tag } from '../common/Tag';
@@ -10,7 +10,7 @@ export const AnswerButton: FC<{
   request: WantedRequest;
   listingId: string;
 }> = ({ request, listingId }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const answer = useCall('answerRequest');
   return request.answerIds.includes(listingId) ? (
     <Tag tone="good" icon={CheckIcon} label={t('requests.answered')} />

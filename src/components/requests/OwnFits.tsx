@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listingsFitting } from '../../../domain/requests/browse';
 import type { WantedRequest } from '../../../domain/requests/request';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import { Column } from '../common/layout';
 import { Section } from '../common/Section';
 import { ListingRow } from '../listing/ListingRow';
@@ -15,7 +15,7 @@ export const OwnFits: FC<{ request: WantedRequest; userId: string }> = ({
   userId,
 }) => {
   const { source } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const cards = useQuery({
     queryKey: ['listingCards', 'fitting', request.search, userId],
     queryFn: () => listingsFitting(source, request, userId),

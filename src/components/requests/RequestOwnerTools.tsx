@@ -1,11 +1,11 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   canCloseRequest,
   canEditRequest,
   type WantedRequest,
 } from '../../../domain/requests/request';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useWording } from '../../context/LocaleContext';
 import { useCall } from '../../hooks/data/useAction';
 import { useGo } from '../../hooks/useGo';
 import { Button } from '../common/Button';
@@ -20,7 +20,7 @@ const ANSWERS_SHOWN = 10;
 export const RequestOwnerTools: FC<{ request: WantedRequest }> = ({
   request,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { confirm } = useFeedback();
   const go = useGo();
   const { id, status, answerIds } = request;

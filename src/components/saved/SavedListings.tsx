@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import { type FC, type ReactElement, useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../../context/LocaleContext';
 import { SAVED_LISTINGS } from '../../hooks/account/idSets';
 import { unpaged } from '../../hooks/data/loadable';
 import { useIds } from '../../hooks/data/useIdSet';
@@ -18,7 +18,7 @@ const renderSaved = ({ id }: { id: string }): ReactElement => (
 );
 
 export const SavedListings: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const queryClient = useQueryClient();
   const go = useGo();
   const [category] = useHomeCategory();

@@ -2,7 +2,6 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type { FC, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { decodeSearch, searchToParams } from '../../../domain/search/params';
 import type { SavedSearch } from '../../../domain/search/watch';
@@ -66,7 +65,7 @@ const renderSearch = (saved: SavedSearch): ReactElement => (
 );
 
 export const SavedSearchList: FC = () => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const [category] = useHomeCategory();
   const { searches } = useSavedSearches();

@@ -12,6 +12,7 @@ import {
 } from '../../../domain/search/typedFilters';
 import { useWording } from '../../context/LocaleContext';
 import { usePhoneNumbersClosed, useTally } from '../../hooks/search/useResults';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useSettled } from '../../hooks/useSettled';
 import { tallyText } from '../../utils/describeSearch';
 import { Button } from '../common/Button';
@@ -30,6 +31,7 @@ export interface FilterSheetProps extends SearchControlProps {
 }
 
 const COUNT_DELAY = 300;
+const FIRST_SCREENFUL = 3;
 const DIGIT_EXAMPLES = {
   mask: '7X7X7',
   startsWith: '19',
@@ -63,6 +65,7 @@ export const FilterSheet: FC<FilterSheetProps> = ({
   const counted = useSettled(search, COUNT_DELAY);
   const tally = useTally(counted, sort);
   const platesOnly = usePhoneNumbersClosed(category === 'number');
+  const drawn = useAfterPaint() ? Infinity : FIRST_SCREENFUL;
   const [problem] = Object.values(problems);
   const onType = (changes: TypedFilters): void =>
     setTyped({ ...typed, ...changes });
@@ -146,6 +149,7 @@ export const FilterSheet: FC<FilterSheetProps> = ({
           field =>
             canFilterBy(search, field) && !(platesOnly && field.key === 'kind'),
         )
+        .slice(0, drawn)
         .map(renderFilter)}
       {category === 'property' ? (
         <Text type="caption" color="muted">

@@ -1,15 +1,15 @@
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { encodeSearch } from '../../../domain/search/params';
 import type { Search } from '../../../domain/search/search';
 import { useIntent } from '../../context/IntentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useAction } from '../../hooks/data/useAction';
 import { useSavedSearches } from '../../hooks/search/useSavedSearches';
 import { IconButton } from '../common/IconButton';
 
 export const SaveSearchButton: FC<{ search: Search }> = ({ search }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const perform = useIntent();
   const { searches, remove } = useSavedSearches();
   const save = useAction(() => perform({ type: 'saveSearch', search }));

@@ -1,9 +1,9 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLORS, RADIUS, SURFACE, TOUCH } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/layout';
@@ -21,7 +21,7 @@ export const SearchPill: FC<SearchPillProps> = ({
   onPress,
   onFilters,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Row grow gap={0} style={styles.pill}>
       <Touchable

@@ -1,11 +1,11 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   checkGrounds,
   type Grounds,
   type Reason,
 } from '../../../domain/moderation/verdict';
+import { useWording } from '../../context/LocaleContext';
 import { type Form, useForm } from '../../hooks/useForm';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -26,7 +26,7 @@ export const GroundsFields: FC<{
   form: GroundsForm;
   reasons: readonly Reason[];
 }> = ({ form, reasons }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <>
       <FieldFrame label={t('trust.reason')} error={form.errorOf('reason')}>
@@ -94,7 +94,7 @@ export const GroundsBanner: FC<{
   reason: Reason | null;
   note: string;
 }> = ({ title, reason, note }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return reason ? (
     <Banner
       tone="bad"

@@ -1,7 +1,6 @@
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import ScanFaceIcon from 'lucide-react-native/icons/scan-face';
 import { type FC, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ensure } from '../../../domain/calls/errors';
 import type { Grounds } from '../../../domain/moderation/verdict';
@@ -12,6 +11,7 @@ import {
 } from '../../../domain/trust/identity';
 import { CENTRED, RADIUS, SURFACE, TINTS } from '../../constants/theme';
 import { useEnvironment } from '../../context/EnvironmentContext';
+import { useWording } from '../../context/LocaleContext';
 import type { LocalFile } from '../../device/device';
 import { useAction } from '../../hooks/data/useAction';
 import { usePicker } from '../../hooks/post/usePicker';
@@ -29,7 +29,7 @@ import { GroundsBanner } from './Grounds';
 
 export const IdentityForm: FC<{ grounds: Grounds | null }> = ({ grounds }) => {
   const { backend, device } = useEnvironment();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const pick = usePicker();
   const [consents, setConsents] = useState(false);
   const [photos, setPhotos] = useState<

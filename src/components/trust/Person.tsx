@@ -1,10 +1,10 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CENTRED, RADIUS, SURFACE, TINTS } from '../../constants/theme';
 import type { TypeName } from '../../constants/typography';
+import { useWording } from '../../context/LocaleContext';
 import { useDoc } from '../../hooks/data/useDoc';
 import { useGo } from '../../hooks/useGo';
 import { Icon } from '../common/Icon';
@@ -34,7 +34,7 @@ export const PersonName: FC<{
   userId: string | undefined;
   type?: TypeName;
 }> = ({ userId, type = 'strong' }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const profile = useDoc('profiles', userId, { fresh: false }).data;
   return (
     <Row gap={5} style={styles.name}>
@@ -54,7 +54,7 @@ export const PersonName: FC<{
 
 /** Who posted something. It opens their profile. */
 export const PersonCard: FC<{ userId: string }> = ({ userId }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const go = useGo();
   const {
     displayName = '',

@@ -1,9 +1,9 @@
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import ShieldXIcon from 'lucide-react-native/icons/shield-x';
 import { type FC, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { REASONS_FOR } from '../../../domain/moderation/verdict';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useWording } from '../../context/LocaleContext';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useCall } from '../../hooks/data/useAction';
 import { useDoc } from '../../hooks/data/useDoc';
@@ -13,7 +13,7 @@ import { useSafetyItems } from './useSafetyItems';
 
 /** Report and Block and, for a moderator, Suspend or Restore. */
 export const PersonMenu: FC<{ userId: string }> = ({ userId }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { toast } = useFeedback();
   const isModerator = useAccount()?.role === 'moderator';
   const subject = useDoc('users', isModerator ? userId : null, {

@@ -1,5 +1,4 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Rating, type Review, STARS } from '../../../domain/trust/review';
 import { CENTRED, COLORS, RADIUS } from '../../constants/theme';
@@ -13,7 +12,7 @@ import { Stars } from './Stars';
 export const RatingSummary: FC<{ rating: Rating }> = ({
   rating: { ratingAvg, ratingCount, ratingSpread },
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Panel>
       <Row gap={18}>

@@ -1,9 +1,9 @@
 import StarIcon from 'lucide-react-native/icons/star';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { STARS } from '../../../domain/trust/review';
 import { CENTRED, TOUCH } from '../../constants/theme';
+import { useWording } from '../../context/LocaleContext';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/layout';
 import { Text } from '../common/Text';
@@ -13,7 +13,7 @@ export const Stars: FC<{ value: number; withFigure?: boolean }> = ({
   value,
   withFigure,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Row
       gap={2}
@@ -39,7 +39,7 @@ export const StarPicker: FC<{
   value: number | null;
   onChange(stars: number): void;
 }> = ({ value, onChange }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Row role="radiogroup" aria-label={t('trust.rating')}>
       {STARS.map(stars => (

@@ -1,8 +1,8 @@
 import BanIcon from 'lucide-react-native/icons/ban';
 import FlagIcon from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import type { ReportTarget } from '../../../domain/trust/report';
 import { useIntent } from '../../context/IntentContext';
+import { useWording } from '../../context/LocaleContext';
 import { BLOCKED_USERS } from '../../hooks/account/idSets';
 import { useHasId } from '../../hooks/data/useIdSet';
 import type { MenuItem } from '../common/Menu';
@@ -12,7 +12,7 @@ export const useSafetyItems = (
   target: ReportTarget,
   userId: string,
 ): MenuItem[] => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const perform = useIntent();
   const type = useHasId(BLOCKED_USERS, userId) ? 'unblock' : 'block';
   return [

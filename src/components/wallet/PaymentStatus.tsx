@@ -1,7 +1,7 @@
 import ClockIcon from 'lucide-react-native/icons/clock';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../../context/LocaleContext';
 import { useOnline } from '../../hooks/data/useOnline';
 import type { Payment } from '../../hooks/wallet/usePayment';
 import { Banner } from '../common/Banner';
@@ -12,7 +12,7 @@ import { ErrorLine, Failure } from '../common/ErrorLine';
 export const PaymentStatus: FC<{ payment: Payment }> = ({
   payment: { phase, error },
 }) => {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   if (phase === 'confirming') {
     return (

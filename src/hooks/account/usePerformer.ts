@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { isMember } from '../../../domain/account/user';
 import { chatId } from '../../../domain/chat/chat';
 import { formatPhone } from '../../../domain/input/loginTarget';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import type { Perform } from '../../context/IntentContext';
+import { useWording } from '../../context/LocaleContext';
 import { useUserId } from '../../context/SessionContext';
 import { listingLink } from '../../navigation/links';
 import { call } from '../../services/calls';
@@ -19,7 +19,7 @@ import { BLOCKED_USERS, SAVED_LISTINGS } from './idSets';
 export const usePerformer = (): Perform => {
   const { backend, device, settings } = useEnvironment();
   const { toast, toastError, confirm } = useFeedback();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const queryClient = useQueryClient();
   const go = useGo();
   const userId = useUserId() ?? '';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useWording } from '../../context/LocaleContext';
 import { useUserId } from '../../context/SessionContext';
 import { endSession } from '../../services/account/auth';
 import { draftsStore, outboxStore } from '../../services/storage/stores';
@@ -8,7 +8,7 @@ import { draftsStore, outboxStore } from '../../services/storage/stores';
 export const useSignOut = (): (() => Promise<void>) => {
   const { backend } = useEnvironment();
   const { confirm } = useFeedback();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const userId = useUserId();
 
   return async () => {

@@ -9,6 +9,7 @@ import { deliver } from '../../services/chat/deliver';
 import { drain } from '../../services/chat/outbox';
 import { outboxStore, type QueuedMessage } from '../../services/storage/stores';
 import { newId } from '../../utils/newId';
+import { nextPaint } from '../../utils/nextPaint';
 import { useOnline } from '../data/useOnline';
 import { useStored } from '../data/useStored';
 import { type Thread, threadKey, withMessages } from './thread';
@@ -54,7 +55,7 @@ export const useOutboxSender = (): void => {
       });
     };
     const attempt = (): Promise<void> => drain(outboxStore(userId), send);
-    void attempt();
+    void nextPaint().then(attempt);
     const timer = setInterval(attempt, RETRY_EVERY);
     return () => clearInterval(timer);
   }, [backend, online, queryClient, userId, waiting]);

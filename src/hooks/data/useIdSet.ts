@@ -10,6 +10,7 @@ import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useUserId } from '../../context/SessionContext';
 import type { Backend } from '../../services/backend';
+import { nextPaint } from '../../utils/nextPaint';
 import { type Loadable, outdate, type Topic } from './loadable';
 
 /** A user's set of ids, which the phone holds whole so that any row can look itself up. */
@@ -75,6 +76,7 @@ export const useSetId = (
       const interrupted = queryClient.isFetching(options) > 0;
       await queryClient.cancelQueries(options);
       show(included);
+      await nextPaint();
       await set.write(backend, userId, id, included);
       outdate(queryClient, interrupted ? [set.topic] : []);
     } catch (error) {

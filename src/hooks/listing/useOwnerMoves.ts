@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { draftLike, draftToEdit } from '../../../domain/listing/draft';
 import type { Listing } from '../../../domain/listing/listing';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useWording } from '../../context/LocaleContext';
 import { readDoc } from '../../services/firestore/read';
 import { newId } from '../../utils/newId';
 import { useAction, useCall } from '../data/useAction';
@@ -21,7 +21,7 @@ export interface OwnerMoves {
 export const useOwnerMoves = (listing: Listing): OwnerMoves => {
   const { backend } = useEnvironment();
   const { confirm, toast } = useFeedback();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { drafts, keep } = useDrafts();
   const go = useGo();
   const { id } = listing;

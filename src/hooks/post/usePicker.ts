@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useWording } from '../../context/LocaleContext';
 import type { LocalFile, PickRequest } from '../../device/device';
 
 /** Picks photos or a video. A refusal is explained, and gives no files. */
@@ -9,7 +9,7 @@ export const usePicker = (): ((
 ) => Promise<LocalFile[]>) => {
   const { device } = useEnvironment();
   const { confirm, toast } = useFeedback();
-  const { t } = useTranslation();
+  const { t } = useWording();
 
   return async request => {
     const picked = await device.pickMedia(request);

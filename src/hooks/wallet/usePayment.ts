@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ensure } from '../../../domain/calls/errors';
 import { joinIds } from '../../../domain/data/documents';
 import { SECOND } from '../../../domain/time';
 import { outcomeOf, type PaymentOutcome } from '../../../domain/wallet/wallet';
 import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useWording } from '../../context/LocaleContext';
 import { useUserId } from '../../context/SessionContext';
 import { hasCode } from '../../services/failure';
 import {
@@ -54,7 +54,7 @@ export const usePayment = (
 ): Payment => {
   const { cardEntry } = useEnvironment().device;
   const { toast } = useFeedback();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const queryClient = useQueryClient();
   const userId = useUserId() ?? '';
   const online = useOnline();
