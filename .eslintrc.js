@@ -27,7 +27,7 @@ const restrictImports = (...patterns) => ({
   ],
 });
 
-const TESTS = ['**/__tests__/**', 'e2e/**'];
+const TESTS = ['**/__tests__/**', 'e2e/**', 'bench/**'];
 
 module.exports = {
   root: true,
@@ -58,7 +58,13 @@ module.exports = {
       },
     },
     {
-      files: ['index.js', 'App.tsx', 'src/**', 'domain/**', 'functions/src/**'],
+      files: [
+        './index.js',
+        'App.tsx',
+        'src/**',
+        'domain/**',
+        'functions/src/**',
+      ],
       excludedFiles: TESTS,
       rules: {
         'import/no-restricted-paths': [
@@ -99,6 +105,9 @@ module.exports = {
           'error',
           {
             mode: 'jsx-only',
+            // One lower-case word is a name in the code, not something to read.
+            words: { exclude: ['[^A-Za-z\\u0600-\\u06FF]+', '[a-z][\\w.-]*'] },
+            callees: { exclude: ['t', 'go.*', 'opening'] },
             'jsx-attributes': {
               include: [
                 'title',

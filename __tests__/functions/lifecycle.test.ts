@@ -66,6 +66,11 @@ test.each([1, 2])(
       suspended = !suspended;
       await world.runTasks();
     };
+    const letTimePass = async () => {
+      world.pass(random.integer(20, 100) * DAY);
+      await expireBoosts(server);
+      await expireListings(server);
+    };
     const actions = [
       [() => edit({ priceAED: random.integer(1, 99) * 1000 }), 3],
       [() => edit({ title: `Camry number ${random.integer(1, 999)}` }), 2],
@@ -94,13 +99,7 @@ test.each([1, 2])(
         1,
       ],
       [toggleSuspension, 1],
-      [
-        async () => (
-          world.pass(random.integer(20, 100) * DAY),
-          expireBoosts(server).then(() => expireListings(server))
-        ),
-        5,
-      ],
+      [letTimePass, 5],
     ];
 
     for (let step = 0; step < 130; step++) {

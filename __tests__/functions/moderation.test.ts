@@ -156,12 +156,11 @@ test('identity: rejected, tried again, verified, and the images gone thirty days
     (await read('listingCards', listing.id)).ownerVerified,
   ]).toEqual([true, true]);
 
-  const linkAfter = days => (
-    world.pass(days * DAY),
-    sweepMedia(server).then(() =>
-      server.providers.media.briefLink(selfieMediaId),
-    )
-  );
+  const linkAfter = async days => {
+    world.pass(days * DAY);
+    await sweepMedia(server);
+    return server.providers.media.briefLink(selfieMediaId);
+  };
   await expect(linkAfter(29)).resolves.toContain(selfieMediaId);
   await expect(linkAfter(1)).rejects.toThrow();
 });

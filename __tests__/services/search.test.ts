@@ -21,7 +21,7 @@ import {
 import { emptySearch, SORTS } from '../../domain/search/search';
 import { DAY } from '../../domain/time';
 import { sourceOf } from '../../src/services/firestore/read';
-import { clientOf, closeClients } from '../support/client';
+import { clientOf, closeClients, counted } from '../support/client';
 import { anySearch } from '../support/searches';
 import { newWorld } from '../support/world';
 
@@ -133,16 +133,10 @@ test.each(SORTS)(
 
 test('a price guide comes from at most thirty reads of the live cards', async () => {
   const patrol = listings.find(({ attrs }) => attrs.model === 'nissan-patrol');
-  let reads = 0;
-  const counting = {
-    read: (...args) =>
-      source
-        .read(...args)
-        .then(rows => ((reads += Math.max(1, rows.length)), rows)),
-  };
+  const counting = counted(source);
   const guide = await priceGuide(counting, patrol, []);
   expect(guide.comparables.length).toBeGreaterThanOrEqual(5);
-  expect(reads).toBeLessThanOrEqual(30);
+  expect(counting.reads).toBeLessThanOrEqual(30);
 });
 
 test('the featured strip shows every running boost before it repeats one, and no lapsed one', async () => {

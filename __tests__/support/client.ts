@@ -25,4 +25,17 @@ export const clientOf = (projectId, userId?, port = PORTS.firestore) => {
   };
 };
 
+/** A source that tallies its reads as Firestore bills them: at least one a query. */
+export const counted = source => {
+  const tally = {
+    reads: 0,
+    read: async (...args) => {
+      const rows = await source.read(...args);
+      tally.reads += Math.max(1, rows.length);
+      return rows;
+    },
+  };
+  return tally;
+};
+
 export const closeClients = () => Promise.all(getApps().map(deleteApp));

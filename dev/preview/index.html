@@ -50,7 +50,6 @@
       #phone div[aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
-        transition: visibility 0s 150ms;
       }
       @media (min-width: 820px) {
         #phone {

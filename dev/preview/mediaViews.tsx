@@ -17,7 +17,7 @@ export const BrowserPicture: FC<PictureProps> = ({
       alt={label}
       draggable={false}
       decoding="async"
-      style={{ ...FILL, objectFit: fit, contentVisibility: 'auto' }}
+      style={{ ...FILL, objectFit: fit }}
       onError={({ currentTarget }) => (currentTarget.hidden = true)}
     />
   </View>

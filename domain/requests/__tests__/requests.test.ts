@@ -106,7 +106,7 @@ test('an Arabic search finds English requests, highest budget first', async () =
 });
 
 describe('a title typed key by key', () => {
-  const typed = (title, start = {}) =>
+  const keyed = (title, start = {}) =>
     [...title].reduce(
       (input, letter) => retitled(input, { title: input.title + letter }),
       { ...requestFor(emptySearch('car'), ''), ...start },
@@ -117,16 +117,16 @@ describe('a title typed key by key', () => {
     'باترول اقل من 100 الف كم',
     'Lexus up to 2022',
   ])('%s sets no budget', title => {
-    expect(typed(title)).toMatchObject({ budgetMinAED: '', budgetMaxAED: '' });
+    expect(keyed(title)).toMatchObject({ budgetMinAED: '', budgetMaxAED: '' });
   });
 
   test('fills in a budget, but not over one that was set by hand', () => {
-    expect(typed('Patrol under 150k in Dubai')).toMatchObject({
+    expect(keyed('Patrol under 150k in Dubai')).toMatchObject({
       budgetMaxAED: 150_000,
       emirate: 'dubai',
     });
     expect(
-      typed('Patrol under 150k', { budgetMaxAED: '90,000' }).budgetMaxAED,
+      keyed('Patrol under 150k', { budgetMaxAED: '90,000' }).budgetMaxAED,
     ).toBe('90,000');
   });
 });
