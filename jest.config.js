@@ -14,7 +14,12 @@ const UNTRANSPILED_PACKAGES = [
   're2js',
 ];
 
-const shared = { modulePathIgnorePatterns: ['<rootDir>/dev/.run'] };
+const ESBUILD = '<rootDir>/__tests__/support/esbuildTransform.js';
+
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dev/.run'],
+  transform: { '\\.ts$': ESBUILD },
+};
 
 module.exports = {
   testTimeout: 60_000,
@@ -38,7 +43,11 @@ module.exports = {
         '^lucide-react-native/icons/':
           '<rootDir>/__tests__/app/support/glyph.ts',
       },
-      transform: { ...reactNative.transform, '\\.mjs$': 'babel-jest' },
+      transform: {
+        'node_modules/(@?firebase|re2js|@sentry)/': ESBUILD,
+        ...reactNative.transform,
+        '\\.mjs$': 'babel-jest',
+      },
       transformIgnorePatterns: [
         `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
       ],

@@ -18,6 +18,7 @@ const draft = (id, input, step) => ({
   ...draftToEdit(id, bodyFrom(input)),
   listingId: null,
   step,
+  touched: true,
 });
 
 const DRAFTS = [

@@ -17,7 +17,7 @@ export const findDrawnItem = (id: string): MediaItem | null => {
         url: `${PREVIEW_URL}/pictures/${name}.webm`,
         durationSec: 5,
       }
-    : { id, type: 'image', url: `${PREVIEW_URL}/pictures/${name}.svg` };
+    : { id, type: 'image', url: `${PREVIEW_URL}/pictures/${name}.jpg` };
 };
 
 export const drawnItem = (listingId: string, name: string): MediaItem =>

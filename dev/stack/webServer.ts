@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import path from 'node:path';
 import express, { type Request, type Router } from 'express';
+import sharp from 'sharp';
 import { idSchema } from '../../domain/calls/call';
 import { HOST, PORTS } from '../addresses';
 import { drawPicture } from '../pictures';
@@ -9,6 +10,20 @@ import { PREVIEW_FOLDER, ROOT } from './paths';
 
 const inRoot = (file: string): string => path.join(ROOT, file);
 const ANY_FOLDER = { dotfiles: 'allow' } as const;
+
+const photos = new Map<string, Promise<Buffer>>();
+
+/** A drawing as a JPEG, which costs a screen what a real photo would. */
+const photoOf = (name: string): Promise<Buffer> | undefined => {
+  const drawing = photos.has(name) ? null : drawPicture(name);
+  if (drawing) {
+    photos.set(
+      name,
+      sharp(Buffer.from(drawing)).resize(900).jpeg({ quality: 88 }).toBuffer(),
+    );
+  }
+  return photos.get(name);
+};
 
 /** What the stand-in `MediaStore` uploads to, so that a second browser sees the files. */
 const mediaRoutes = ({ auth, providers: { media } }: LocalServer): Router => {
@@ -63,11 +78,11 @@ export const startWebServer = async (
     .use('/bundle', express.static(PREVIEW_FOLDER))
     .use('/fonts', express.static(inRoot('src/assets/fonts'), { maxAge: '1d' }))
     .use('/media', mediaRoutes(server))
-    .get('/pictures/:name.svg', (request, response) => {
-      const picture = drawPicture(request.params.name);
+    .get('/pictures/:name.jpg', async (request, response) => {
+      const picture = await photoOf(request.params.name);
       response
         .status(picture ? 200 : 404)
-        .type('svg')
+        .type('jpg')
         .set('cache-control', 'max-age=3600')
         .send(picture);
     })

@@ -9,12 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { Locale } from '../../domain/locale';
 import { launchStore } from '../services/storage/stores';
-import {
-  createWording,
-  DIRECTIONS,
-  i18n,
-  type Wording,
-} from '../utils/wording';
+import { DIRECTIONS, i18n, type Wording, wordingWith } from '../utils/wording';
 import { useEnvironment } from './EnvironmentContext';
 import { strictContext } from './strictContext';
 
@@ -49,7 +44,7 @@ export const LocaleProvider: FC<PropsWithChildren> = ({ children }) => {
   const { t } = useTranslation('translation', { i18n, lng: locale });
   const value = useMemo<LocaleValue>(
     () => ({
-      ...createWording(locale, t),
+      ...wordingWith(t, locale),
       switchLocale: async (next, resume) => {
         await store.update(launch => ({ ...launch, locale: next, resume }));
         device.restartIn(DIRECTIONS[next]);

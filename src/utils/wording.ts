@@ -45,10 +45,7 @@ const remembering = (translate: TFunction): TFunction => {
   }) as TFunction;
 };
 
-export const createWording = (
-  locale: Locale,
-  translate = i18n.getFixedT(locale),
-): Wording => {
+export const wordingWith = (translate: TFunction, locale: Locale): Wording => {
   const t = remembering(translate);
   const format = createFormats(locale, t);
 
@@ -80,3 +77,6 @@ export const createWording = (
     },
   };
 };
+
+export const createWording = (locale: Locale): Wording =>
+  wordingWith(i18n.getFixedT(locale), locale);
