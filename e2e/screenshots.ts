@@ -1,6 +1,7 @@
 import { LOGINS } from '../dev/logins';
 import { LOCALES } from '../domain/locale';
 import { createWording } from '../src/utils/wording';
+import { accessFaults } from './support/accessFaults';
 import { expect, test } from './support/test';
 import { tours, walkTour } from './support/tour';
 
@@ -15,6 +16,7 @@ const shoot = async ({ page }, path) => {
   );
   await page.waitForTimeout(600);
   await page.screenshot({ path: `screenshots/${path}.png` });
+  expect.soft(await accessFaults({ page }), path).toEqual([]);
 };
 
 for (const lang of LOCALES) {

@@ -62,12 +62,6 @@ export const tours = t => {
         ['menu', tap('common.close'), tap('common.options')],
         ['report', tap('trust.report.user')],
         ['write-review', '/seller/seller', tap('trust.writeReview')],
-        [
-          'request-form',
-          '/requests',
-          tap('requests.post'),
-          phone => phone.fill({ [t('requests.what')]: t('requests.example') }),
-        ],
         ['more', '/more'],
         ['verify', tap(starting('identity.title'))],
         ['settings', tap('common.back'), tap('more.settings')],
@@ -75,6 +69,12 @@ export const tours = t => {
         ['delete-account', tap('common.back'), tap('account.delete')],
         ['account', tap('common.back'), tap('account.title')],
         ['change-contact', tap(starting('account.targets.phone'))],
+        [
+          'request-form',
+          '/requests',
+          tap('requests.post'),
+          phone => phone.fill({ [t('requests.what')]: t('requests.example') }),
+        ],
       ],
     },
     {

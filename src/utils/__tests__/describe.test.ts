@@ -42,7 +42,9 @@ describe('a headline', () => {
   );
 
   test('keeps a plate’s code before its number in Arabic', () =>
-    expect(headline(ar, bodyFrom(plate()))).toContain('\u206650 12345\u2069'));
+    expect(headline(ar, bodyFrom(plate()))).toContain(
+      '\u206650\u00A012345\u2069',
+    ));
 });
 
 describe('mixed text', () => {
