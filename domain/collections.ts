@@ -20,6 +20,12 @@ export const entriesOf = <Key extends string, Value>(
     Value,
   ][];
 
+export const pick = <Source, Key extends keyof Source>(
+  source: Source,
+  keys: readonly Key[],
+): Pick<Source, Key> =>
+  Object.fromEntries(keys.map(key => [key, source[key]])) as Pick<Source, Key>;
+
 export const toggled = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item)
     ? items.filter(other => other !== item)

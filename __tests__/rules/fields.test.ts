@@ -7,6 +7,8 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { joinIds } from '../../domain/data/documents';
+import { QUERIES } from '../../domain/data/queries';
+import { readAll } from '../../domain/data/scan';
 import { REASONS_FOR } from '../../domain/moderation/verdict';
 import { NOTIFICATION_TYPES } from '../../domain/notifications/notification';
 import { withRange } from '../../domain/search/refine';
@@ -21,7 +23,7 @@ import {
   writeBlock,
   writePreferences,
 } from '../../src/services/firestore/ownWrites';
-import { readDoc } from '../../src/services/firestore/read';
+import { readDoc, sourceOf } from '../../src/services/firestore/read';
 import { clientOf, closeClients } from '../support/client';
 import { GROUNDS } from '../support/market';
 import { newWorld, outcome } from '../support/world';
@@ -148,6 +150,13 @@ test('a read mark is one’s own, and cannot wipe out a newer message', async ()
     unread: { [seller.id]: 0 },
     unreadBy: [],
   });
+});
+
+test('a user can list their own unread chats, and nobody else’s', async () => {
+  const list = client =>
+    readAll(sourceOf(client), QUERIES.unreadChats(seller.id));
+  expect(await list(asSeller)).toMatchObject([{ id: chat }]);
+  expect(await outcome(list(asBuyer))).toBe('not-allowed');
 });
 
 test('every reason that the app offers can be reported', async () => {

@@ -218,15 +218,13 @@ const seedSaved = async (stage: Stage): Promise<void> => {
   }
   const search = searchForText('land cruiser under 200k', 'car');
   const id = joinIds(owned.userId, 0);
-  await stage
-    .doc('savedSearches', id)
-    .set({
-      ...owned,
-      ...watchOf(search),
-      id,
-      search: encodeSearch(search),
-      alerts: true,
-    });
+  await stage.doc('savedSearches', id).set({
+    ...owned,
+    ...watchOf(search),
+    id,
+    search: encodeSearch(search),
+    alerts: true,
+  });
 };
 
 /** Gives the test accounts chats, offers, reviews, requests and queues to look at. */

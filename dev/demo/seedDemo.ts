@@ -1,17 +1,24 @@
 import type { User } from '../../domain/account/user';
 import { STANDARD_PACKAGES } from '../../domain/boost/boost';
+import { pick } from '../../domain/collections';
+import { bodyOf } from '../../domain/listing/edit';
 import {
   applyMove,
   type ListingState,
   type Move,
 } from '../../domain/listing/lifecycle';
-import { bodyOf } from '../../domain/listing/edit';
 import type { ListingContent } from '../../domain/listing/listing';
-import { DAY, HOUR, type Millis } from '../../domain/time';
+import {
+  noInterest,
+  tallied,
+  withInterest,
+} from '../../domain/listing/popularity';
+import { DAY, HOUR, type Millis, uaeDay } from '../../domain/time';
 import { LOGINS } from '../logins';
 import type { LocalServer } from '../stack/localServer';
 import { seedActivity } from './activity';
 import { demoAdverts } from './adverts';
+import { seededRandom } from './adverts/random';
 import { addMember, published, stock, submitted } from './stock';
 
 const DEMO_SIZE = 400;
@@ -65,6 +72,40 @@ const withBoost = (
         now - (index % 5) * DAY,
       )
     : state;
+};
+
+/** Views and saves, so that Most popular has an order of its own. */
+const seedInterest = async (
+  server: LocalServer,
+  market: ListingState[],
+): Promise<void> => {
+  const [random, now, batch] = [
+    seededRandom(DEMO_SEED),
+    server.now(),
+    server.db.batch(),
+  ];
+  for (const {
+    listing: { id },
+  } of market.slice(1, DEMO_SIZE)) {
+    const kinds = Array.from({ length: random.integer(5, 300) }, () =>
+      random.chance(0.06) ? 'saves' : 'views',
+    );
+    const { interest, popularity } = tallied(
+      kinds.reduce(
+        (sum, kind) =>
+          withInterest(sum, { kind, change: 1, day: uaeDay(now) }, now),
+        noInterest(id),
+      ),
+      now,
+    );
+    batch.set(server.doc('interest', id), interest);
+    batch.update(server.doc('listings', id), {
+      popularity,
+      ...pick(interest, ['views', 'saves']),
+    });
+    batch.update(server.doc('listingCards', id), { popularity });
+  }
+  await batch.commit();
 };
 
 /** The test seller's listings: some live, and one in every other state. */
@@ -162,5 +203,6 @@ export const seedDemo = async (
   });
 
   await stock(server, [...market, ...sellersListings(seller, now)]);
+  await seedInterest(server, market);
   await seedActivity(server);
 };

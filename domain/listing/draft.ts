@@ -1,6 +1,6 @@
 import { catalogEntry, OTHER } from '../catalog';
 import type { Emirate } from '../catalog/emirates';
-import { entriesOf } from '../collections';
+import { entriesOf, pick } from '../collections';
 import type { Problems } from '../input/checks';
 import type { MediaItem } from '../media/media';
 import type { Millis } from '../time';
@@ -11,7 +11,7 @@ import {
   type ListingProblemKey,
   mediaProblem,
 } from './checkListing';
-import { bodyOf } from './edit';
+import { bodyOf, WRITTEN_FIELDS } from './edit';
 import { ATTR_FIELDS, type AttrKey } from './fields';
 import type { ListingBody } from './listing';
 
@@ -129,30 +129,9 @@ export const withAttr = (
     : next;
 };
 
-export const inputOf = ({
-  category,
-  title,
-  description,
-  priceAED,
-  emirate,
-  lat,
-  lng,
-  attrs,
-  media,
-  drawnCover,
-  contact,
-}: Draft): ListingInput => ({
-  category,
-  title,
-  description,
-  priceAED,
-  emirate,
-  lat,
-  lng,
-  attrs,
-  drawnCover,
-  contact,
-  mediaIds: media.map(({ id }) => id),
+export const inputOf = (draft: Draft): ListingInput => ({
+  ...pick(draft, WRITTEN_FIELDS),
+  mediaIds: draft.media.map(({ id }) => id),
 });
 
 export const draftProblems = (

@@ -1,44 +1,32 @@
+import { pick } from '../collections';
 import { contactDetailsIn } from '../input/contactDetails';
 import { ATTR_FIELDS } from './fields';
 import type { ListingBody } from './listing';
 
-export const bodyOf = (source: ListingBody): ListingBody => {
-  const {
-    category,
-    title,
-    description,
-    priceAED,
-    emirate,
-    lat,
-    lng,
-    attrs,
-    mediaIds,
-    media,
-    drawnCover,
-    contact,
-  } = source;
-  return {
-    category,
-    title,
-    description,
-    priceAED,
-    emirate,
-    lat,
-    lng,
-    attrs,
-    mediaIds,
-    media,
-    drawnCover,
-    contact,
-  };
-};
+/** The fields that a draft, a submission and a stored listing all have. */
+export const WRITTEN_FIELDS = [
+  'category',
+  'title',
+  'description',
+  'priceAED',
+  'emirate',
+  'lat',
+  'lng',
+  'attrs',
+  'drawnCover',
+  'contact',
+] as const;
 
-const showcaseOf = ({
-  title,
-  priceAED,
-  mediaIds,
-  drawnCover,
-}: ListingBody) => ({ title, priceAED, mediaIds, drawnCover });
+/** A change to any of these always waits for a moderator. */
+const REVIEWED_FIELDS = [
+  'title',
+  'priceAED',
+  'mediaIds',
+  'drawnCover',
+] as const;
+
+export const bodyOf = (source: ListingBody): ListingBody =>
+  pick(source, [...WRITTEN_FIELDS, 'mediaIds', 'media']);
 
 const sellsSomethingElse = (
   approved: ListingBody,
@@ -74,13 +62,13 @@ export const splitEdit = (
   return {
     shown: {
       ...edited,
-      ...showcaseOf(approved),
+      ...pick(approved, REVIEWED_FIELDS),
       media: approved.media,
       description: (textWaits ? approved : edited).description,
     },
     waits:
       textWaits ||
-      JSON.stringify(showcaseOf(approved)) !==
-        JSON.stringify(showcaseOf(edited)),
+      JSON.stringify(pick(approved, REVIEWED_FIELDS)) !==
+        JSON.stringify(pick(edited, REVIEWED_FIELDS)),
   };
 };

@@ -38,7 +38,7 @@ describe('an amount', () => {
     text => expect(readAmount(text)).toEqual({ problem: 'not-a-number' }),
   );
 
-  test('reads back as any locale of the UAE prints it', () => {
+  test('reads back however a locale of the UAE prints it', () => {
     fc.assert(
       fc.property(
         prices,

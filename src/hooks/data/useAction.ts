@@ -10,6 +10,7 @@ import { useEnvironment } from '../../context/EnvironmentContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import type { CrashArea } from '../../device/device';
 import { call } from '../../services/calls';
+import { hasCode } from '../../services/failure';
 import { LISTING_TOPICS, outdate, type Topic } from './loadable';
 
 export interface ActionOptions<Input, Output> {
@@ -48,7 +49,10 @@ export const useAction = <Input = void, Output = unknown>(
     mutationFn: perform,
     onSuccess: (output, input) => onDone?.(output, input),
     onError: (failure, input) => {
-      if (!(failure instanceof Refusal) || failure.code === 'unknown') {
+      if (
+        !(failure instanceof Refusal) ||
+        hasCode(failure, 'unknown', 'send-failed')
+      ) {
         device.reportCrash(failure, area);
       }
       if (!inline) {
