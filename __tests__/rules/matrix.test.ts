@@ -11,7 +11,7 @@ import { collectionPath } from '../../domain/data/documents';
 import { overNetwork } from '../../src/services/failure';
 import { refOf } from '../../src/services/firestore/compile';
 import { sourceOf } from '../../src/services/firestore/read';
-import { CASES, ROLES, SERVER_TIME } from '../support/accessTable';
+import { CASES, CHAT, ROLES, SERVER_TIME } from '../support/accessTable';
 import { clientOf, closeClients } from '../support/client';
 import { newWorld, outcome } from '../support/world';
 

@@ -8,7 +8,7 @@ const OWNER_OR_STAFF = ['owner', 'moderator'];
 const PARTIES = ['owner', 'party'];
 export const SERVER_TIME = Symbol('the server time');
 
-const CHAT = {
+export const CHAT = {
   buyerId: 'owner',
   sellerId: 'party',
   parties: PARTIES,

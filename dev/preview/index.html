@@ -66,12 +66,7 @@
   </head>
   <body>
     <main id="phone"></main>
-    <iframe
-      id="panel"
-      title="Preview panel"
-      src="/panel"
-      loading="lazy"
-    ></iframe>
+    <iframe id="panel" title="Preview panel"></iframe>
     <!-- With this present, NetInfo misses the browser's "online" event. -->
     <script>
       delete Navigator.prototype.connection;

@@ -15,6 +15,13 @@ export const preparePage = (direction: Direction): HTMLElement => {
   for (const font of new Set(Object.values(FONTS).flatMap(Object.values))) {
     document.fonts.add(new FontFace(font, `url(/fonts/${font}.ttf)`));
   }
+  const panel = document.getElementById('panel') as HTMLIFrameElement;
+  new ResizeObserver(() => {
+    if (panel.offsetWidth > 0) {
+      panel.src ||= '/panel';
+    }
+  }).observe(panel);
+
   // On a phone, what is hidden from a screen reader can't take focus either.
   const phone = document.getElementById('phone') as HTMLElement;
   const refresh = (): void =>

@@ -51,6 +51,7 @@ export const chromiumOptions = (): {
     executablePath,
     args: [
       '--disable-background-networking',
+      '--disable-gpu',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
     ],
   };

@@ -1,11 +1,18 @@
-import AxeBuilder from '@axe-core/playwright';
+import { source } from 'axe-core';
 
 const seriousFaults = async page => {
-  const { violations } = await new AxeBuilder({ page })
-    .include('#phone')
-    .setLegacyMode()
-    .options({ iframes: false, resultTypes: ['violations'] })
-    .analyze();
+  if (await page.evaluate(() => !window.axe)) {
+    await page.evaluate(source);
+  }
+  const violations = await page.evaluate(
+    async () =>
+      (
+        await window.axe.run('#phone', {
+          iframes: false,
+          resultTypes: ['violations'],
+        })
+      ).violations,
+  );
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
