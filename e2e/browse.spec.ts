@@ -104,7 +104,7 @@ test('typed text becomes the same chips and results in both languages', async ({
     'شقه غرفتين للايجار في مارينا',
     '2 bed flat for rent in marina',
   ]) {
-    await phone.tap('Search');
+    await phone.tap(/^Search( cars)?$/);
     await phone.fill({ Search: text });
     await phone.field('Search').press('Enter');
     await expect(
@@ -120,7 +120,7 @@ test('typed text becomes the same chips and results in both languages', async ({
   await expect(phone.byId('tally')).not.toHaveText(tallies[0]);
 
   await phone.goOffline();
-  await phone.tap('Search');
+  await phone.tap(/^Search( cars)?$/);
   await expect(phone.button(/2 bed flat for rent in marina/)).toBeVisible();
   await phone.fill({ Search: 'land cr' });
   await expect(

@@ -157,7 +157,7 @@ test('a plate: an Arabic phone switches to English in mid-draft, and adds a numb
   });
   let restarts = 0;
   phone.page.on('load', () => restarts++);
-  await phone.tap('English');
+  await phone.tap('English (EN)');
 
   await expect(phone.field('Number')).toHaveValue('١٢٣٢١');
   expect((await phone.button('Back').boundingBox()).x).toBeLessThan(50);

@@ -133,7 +133,7 @@ const sellersListings = (owner: User, now: Millis): ListingState[] => {
   const approve = (): Move => ({ type: 'judge', grounds: null });
   return [
     post('demo-car', 'car', 2, approve),
-    post('demo-home', 'property', 6, approve, () => ({
+    post('demo-home', 'property', 1.5, approve, () => ({
       type: 'boost',
       pack: STANDARD_PACKAGES.free,
     })),

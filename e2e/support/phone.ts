@@ -58,6 +58,12 @@ export const phoneOf = page => {
     /** All that the app keeps on the phone, as one text. */
     stored: () =>
       page.evaluate(async () => {
+        // Opening it before the app has would create it empty.
+        if (
+          !(await indexedDB.databases()).some(({ name }) => name === 'baraha')
+        ) {
+          return '';
+        }
         const result = request =>
           new Promise(
             resolve => (request.onsuccess = () => resolve(request.result)),

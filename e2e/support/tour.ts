@@ -21,7 +21,7 @@ export const tours = t => {
         ['home-property', tab('fields.categories.property')],
         [
           'search',
-          tap('search.title'),
+          tap('search.prompts.property'),
           phone =>
             phone.fill({
               [t('search.title')]: t('fields.options.propertyType.villa'),

@@ -66,6 +66,7 @@ export const Button: FC<ButtonProps> = ({
         type={small ? 'label' : 'strong'}
         color={ink}
         centred
+        maxFontSizeMultiplier={grow ? 1.35 : 2}
         style={styles.label}
       >
         {label}

@@ -38,7 +38,8 @@ const ContactButton: FC<{ listing: Listing; method: ContactMethod }> = ({
   const reach = useAction(() =>
     perform({ type: method, listingId: listing.id, title: listing.title }),
   );
-  const isNarrow = useWindowDimensions().width < 360;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < 360;
   return (
     <Button
       grow

@@ -6,7 +6,7 @@ import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import type { FC } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CENTRED, COLORS, DOCK, RADIUS, SURFACE } from '../../constants/theme';
 import { useIntent } from '../../context/IntentContext';
 import { useWording } from '../../context/LocaleContext';
@@ -55,10 +55,7 @@ export const Dock: FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
         onPress={press}
         style={styles.tab}
       >
-        <View>
-          <Icon glyph={ICONS[name]} size={22} color={color} />
-          <CountBadge count={unread} style={styles.badge} />
-        </View>
+        <Icon glyph={ICONS[name]} size={22} color={color} />
         <Text
           type="tag"
           color={color}
@@ -67,6 +64,7 @@ export const Dock: FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
         >
           {label}
         </Text>
+        <CountBadge count={unread} style={styles.badge} />
       </Touchable>
     );
   });
@@ -104,7 +102,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 8px 28px ${COLORS.page}`,
   },
   tab: { ...CENTRED, flex: 1, alignSelf: 'stretch', gap: 2 },
-  badge: { position: 'absolute', top: -6, end: -12 },
+  badge: { position: 'absolute', top: 5, start: '56%' },
   post: {
     ...CENTRED,
     width: 50,

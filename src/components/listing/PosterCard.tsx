@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   },
   inList: { borderRadius: RADIUS.large },
   // The words start over the photo's faded foot.
-  photo: { marginHorizontal: -16, marginBottom: -52 },
+  photo: { marginHorizontal: -16, marginBottom: -40 },
   wide: { aspectRatio: 16 / 11 },
   stretched: { flex: 1 },
   filling: { flex: 1, borderRadius: RADIUS.hero },

@@ -24,11 +24,7 @@ export const SearchPill: FC<SearchPillProps> = ({
   const { t } = useWording();
   return (
     <Row grow gap={0} style={styles.pill}>
-      <Touchable
-        aria-label={t('search.title')}
-        onPress={onPress}
-        style={styles.text}
-      >
+      <Touchable onPress={onPress} style={styles.text}>
         <Icon glyph={SearchIcon} size={18} />
         <Column grow>
           <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
