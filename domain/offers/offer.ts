@@ -23,8 +23,6 @@ export const STATUS_AFTER = {
   counter: 'countered',
 } as const satisfies Record<string, OfferStatus>;
 
-export type OfferResponse = keyof typeof STATUS_AFTER;
-
 export const checkOffer = (input: {
   amountAED: unknown;
 }): CheckedForm<{ amountAED: number }> =>

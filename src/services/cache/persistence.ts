@@ -1,15 +1,16 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
   DehydratedState,
+  DehydrateOptions,
   InfiniteData,
   QueryClient,
 } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
-import { DAY } from '../../../domain/time';
+import { DAY, SECOND } from '../../../domain/time';
 import { storage, userKey } from '../storage/store';
 
 /** Raising it discards old caches, which hold nothing that can't be read again. */
@@ -17,6 +18,8 @@ const CACHE_FORMAT = '1';
 
 /** In characters. At three bytes each, that stays under Android's 2 MB for an entry. */
 export const CACHE_BUDGET = 600_000;
+
+const SAVE_DELAY = SECOND;
 
 /** Also a timer's delay, which overflows past 24 days. */
 export const OFFLINE_AGE = 20 * DAY;
@@ -97,15 +100,25 @@ export const persistCache = async (
   await persistQueryClientRestore({ ...options, maxAge: OFFLINE_AGE }).catch(
     () => {},
   );
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, queryKey }) =>
-        state.data !== undefined && queryKey[0] !== UNSTORED_TOPIC,
-    },
+  const dehydrateOptions: DehydrateOptions = {
+    shouldDehydrateQuery: ({ state, queryKey }) =>
+      state.data !== undefined && queryKey[0] !== UNSTORED_TOPIC,
+  };
+
+  // The library's own subscription would copy the whole cache inside the tap that changed it.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const save = (): void => {
+    timer = undefined;
+    void persistQueryClientSave({ ...options, dehydrateOptions });
+  };
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated' || type === 'removed') {
+      timer ??= setTimeout(save, SAVE_DELAY);
+    }
   });
   return () => {
     stopped = true;
+    clearTimeout(timer);
     unsubscribe();
   };
 };
