@@ -93,5 +93,5 @@ test('a user’s words are never read as a template', () => {
     count: 1,
     params: { preview, title: 'Patrol' },
   });
-  expect(plainText(body)).toBe(`${preview} · Patrol`);
+  expect(plainText(body)).toBe(`${preview}\nPatrol`);
 });

@@ -44,7 +44,7 @@ test('no English word is left in the Arabic', () => {
   const english = Object.values(AR)
     .flat()
     .filter(text => /[a-z]{3}/.test(text.replace(/{{.*?}}/g, '')));
-  expect(english).toEqual(['English']);
+  expect(english).toEqual(['English (EN)']);
 });
 
 /** These codes exist only as a union type, so they are read from its source. */
