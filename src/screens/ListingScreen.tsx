@@ -100,9 +100,10 @@ export const ListingScreen: FC<ScreenProps<'Listing'>> = ({
             </Section>
             <GuideSection listing={listing} />
           </>
-        ) : (
+        ) : null}
+        {painted && !listing ? (
           <Waiting on={loading} skeleton={SKELETON.slice(2)} />
-        )}
+        ) : null}
       </Body>
       {listing ? (
         <Footer>
