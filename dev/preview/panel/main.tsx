@@ -38,7 +38,7 @@ const Panel: FC = () => {
             {phone}
           </span>
           <a href={`/?as=${id}`} target="_top">
-            Be the {id}
+            Sign in
           </a>
         </p>
       ))}
