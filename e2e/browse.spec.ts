@@ -2,6 +2,7 @@ import { PREVIEW_URL } from '../dev/addresses';
 import { planSearch } from '../domain/search/plan';
 import { emptySearch } from '../domain/search/search';
 import { expect, market, newTag, test } from './support/test';
+import { loaded } from './support/tour';
 
 const centreOf = async locator => {
   const box = await locator.boundingBox();
@@ -174,6 +175,7 @@ test('in Arabic the gallery goes forward from its first photo, and opens the one
   const photoAt = y =>
     phone.page.evaluate(top => document.elementFromPoint(195, top).src, y);
   await expect(phone.text('1 من 3')).toBeVisible();
+  await loaded(phone.page);
   expect(await photoAt(220)).toBe(media[0].url);
 
   const { mouse } = phone.page;

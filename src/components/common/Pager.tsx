@@ -111,7 +111,7 @@ export const Pager = <Item,>({
           ))}
         </Row>
       ) : null}
-      {several && !rotating ? (
+      {size && several && !rotating ? (
         <Row gap={0} style={styles.controls}>
           <IconButton
             glyph={ChevronLeftIcon}
