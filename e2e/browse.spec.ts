@@ -179,10 +179,12 @@ test('in Arabic the gallery goes forward from its first photo, and opens the one
   expect(await photoAt(220)).toBe(media[0].url);
 
   const { mouse } = phone.page;
-  await mouse.move(40, 220);
-  await mouse.down();
-  await mouse.move(340, 220, { steps: 12 });
-  await mouse.up();
+  // By the arrow: a swipe turns the page by its speed at release, which a script can't fix.
+  const [forward, back] = ['الصورة التالية', 'الصورة السابقة'].map(
+    phone.button,
+  );
+  expect(await centreOf(forward)).toBeLessThan(await centreOf(back));
+  await forward.click();
   await expect(phone.text('2 من 3')).toBeVisible();
   await expect(phone.byId('viewer')).toHaveCount(0);
   await expect(async () => {
