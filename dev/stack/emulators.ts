@@ -18,6 +18,15 @@ const quietCliHome = (): string => {
   return home;
 };
 
+/**
+ * Left alone, Java's heap grows to a quarter of the machine's memory, and a burst of
+ * triggers starts a process of 115 MB for each.
+ */
+const FRUGAL = {
+  JAVA_TOOL_OPTIONS: '-XX:+UseSerialGC -Xmn256m',
+  FUNCTIONS_EMULATOR_PARALLEL: '4',
+};
+
 export const startEmulators = (): {
   ready: Promise<void>;
   stop(): Promise<void>;
@@ -39,6 +48,7 @@ export const startEmulators = (): {
     {
       cwd: path.join(ROOT, 'dev'),
       env: {
+        ...FRUGAL,
         ...process.env,
         ...LOOPBACK_ONLY,
         XDG_CONFIG_HOME: quietCliHome(),

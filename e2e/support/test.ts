@@ -59,7 +59,7 @@ export const scrollTo = async (phone, row) => {
     await phone.page.mouse.move(8, 400);
     await phone.page.mouse.wheel(0, (await row.count()) > 0 ? 0 : 600);
     await expect(row).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [50], timeout: 30_000 });
+  }).toPass({ intervals: [50] });
   return row;
 };
 
