@@ -204,7 +204,7 @@ test('a review needs a chat, is given once, and survives a block', async () => {
 test('the operator’s reindex rebuilds a card', async () => {
   const { id } = await publish(seller);
   const card = await read('listingCards', id);
-  await server.doc('listingCards', id).update({ 'index.terms': [] });
+  await server.doc('listingCards', id).update({ 'index.words': [] });
   await COMMANDS.reindex(server, '');
   expect(await read('listingCards', id)).toEqual(card);
 });

@@ -6,6 +6,7 @@ import {
   type ListingFacts,
 } from '../listing/listing';
 import { collectableDigits } from '../listing/numberPatterns';
+import { leftWhole } from './narrowing';
 import type { Bounds, DigitRules, Search } from './search';
 import { titleWords } from './text/fold';
 
@@ -41,6 +42,17 @@ export const isWithin = (
   { min = -Infinity, max = Infinity }: Bounds,
 ): boolean => value !== undefined && value >= min && value <= max;
 
+const hasChoice = (
+  listing: ListingFacts,
+  [key, wanted]: [FieldKey, string[]],
+): boolean => choiceValues(listing, key).some(value => wanted.includes(value));
+
+const hasChoices = (listing: ListingFacts, search: Search): boolean =>
+  entriesOf(search.choices).every(choice => {
+    const whole = leftWhole(search, choice[0]);
+    return hasChoice(listing, choice) || (whole && hasChoice(listing, whole));
+  });
+
 const hasDigits = (
   { attrs: { digits } }: ListingFacts,
   rules: DigitRules,
@@ -61,9 +73,7 @@ const hasWords = ({ title }: ListingFacts, words: string[]): boolean => {
 /** The one rule for whether a listing answers a search, an alert or a request. */
 export const matches = (search: Search, listing: ListingFacts): boolean =>
   listing.category === search.category &&
-  entriesOf(search.choices).every(([key, wanted]) =>
-    choiceValues(listing, key).some(value => wanted.includes(value)),
-  ) &&
+  hasChoices(listing, search) &&
   entriesOf(search.ranges).every(([key, bounds]) =>
     isWithin(rangeValue(listing, key), bounds),
   ) &&

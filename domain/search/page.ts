@@ -9,6 +9,8 @@ import { planSearch, SORT_ORDERS } from './plan';
 import type { Search, Sort } from './search';
 
 export interface ResultsCursor {
+  /** Set once Featured has met a lapsed boost. */
+  split: boolean;
   leg: number;
   after: Cursor | null;
   /** Fixed at the first page, so that a boost which ends later isn't met twice. */
@@ -32,20 +34,24 @@ interface Leg {
   takes(card: IndexedCard): boolean;
 }
 
-/**
- * A card keeps its weight until a job clears it, so Featured reads the running
- * boosts first and then everything else, which puts a lapsed one in its place.
- */
-const legsOf = ({ search, sort }: ResultsRequest, asOf: Millis): Leg[] => {
+/** A card keeps its weight for the few minutes until a job clears it. */
+const hasLapsed = (card: IndexedCard, now: Millis): boolean =>
+  card.rankWeight >= 1 && activeTier(card, now) === null;
+
+/** Split, it reads the running boosts and then all else by date, lapsed ones included. */
+const legsOf = (
+  { search, sort }: ResultsRequest,
+  { split, asOf }: ResultsCursor,
+): Leg[] => {
   const query = planSearch(search, sort)?.query;
   if (!query) {
     return [];
   }
-  if (sort !== 'featured') {
+  if (!split) {
     return [{ query, takes: () => true }];
   }
   const isRaised = (card: IndexedCard): boolean =>
-    card.rankWeight >= 1 && activeTier(card, asOf) !== null;
+    card.rankWeight >= 1 && !hasLapsed(card, asOf);
   return [
     { query: { ...query, to: 1 }, takes: isRaised },
     {
@@ -65,6 +71,7 @@ export const groupByBoost = (
   );
 
 export const firstCursor = (now: Millis): ResultsCursor => ({
+  split: false,
   leg: 0,
   after: null,
   asOf: now,
@@ -75,10 +82,10 @@ export const readResults = async (
   request: ResultsRequest,
   cursor: ResultsCursor,
 ): Promise<ResultsPage> => {
-  const { search, hiddenOwners } = request;
+  const { search, sort, hiddenOwners } = request;
   const { asOf } = cursor;
-  const legs = legsOf(request, asOf);
-  const cards: ListingCard[] = [];
+  const legs = legsOf(request, cursor);
+  const cards: IndexedCard[] = [];
   let { leg, after } = cursor;
   let budget = READ_BUDGET;
 
@@ -92,7 +99,7 @@ export const readResults = async (
         !hiddenOwners.includes(card.ownerId) &&
         matches(search, card),
     });
-    cards.push(...found.items.map(withoutIndex));
+    cards.push(...found.items);
     budget -= found.reads;
     after = found.next;
     leg += after ? 0 : 1;
@@ -100,8 +107,15 @@ export const readResults = async (
       break;
     }
   }
+  if (
+    sort === 'featured' &&
+    !cursor.split &&
+    cards.some(card => hasLapsed(card, asOf))
+  ) {
+    return readResults(source, request, { ...cursor, split: true });
+  }
   return {
-    items: groupByBoost(cards, asOf),
-    next: leg < legs.length ? { leg, after, asOf } : null,
+    items: groupByBoost(cards.map(withoutIndex), asOf),
+    next: leg < legs.length ? { ...cursor, leg, after } : null,
   };
 };

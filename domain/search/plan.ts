@@ -2,7 +2,8 @@ import { entriesOf } from '../collections';
 import type { Filter, Order, Query } from '../data/query';
 import { type FieldKey, FIELDS } from '../listing/fields';
 import { stepsAround } from './index/steps';
-import { termChoices } from './index/terms';
+import { termChoices, type TermKind } from './index/terms';
+import { leftWhole } from './narrowing';
 import type { Search, Sort } from './search';
 
 export const SORT_ORDERS: Record<Sort, Order[]> = {
@@ -25,7 +26,7 @@ const MAX_COMPONENTS = 100;
 /** Two sort fields, the document id and the parent path. */
 const FIXED_COMPONENTS = 4;
 
-export const TERMS_PATH = 'index.terms';
+export const termsPath = (kind: TermKind): string => `index.${kind}`;
 
 export const stepPath = (slot: string): string => `index.steps.${slot}`;
 
@@ -86,14 +87,14 @@ export const planSearch = (
   const wanted: Filter[] = [
     ['category', '==', search.category],
     ...entriesOf(search.choices)
-      .filter(([key]) => FIELDS[key].type !== 'tags')
+      .filter(([key]) => FIELDS[key].type !== 'tags' && !leftWhole(search, key))
       .map(([key, values]) => choiceFilter(key, values)),
     ...steps.flatMap(({ slots }) =>
       slots.map(([slot, value]): Filter => [stepPath(slot), '==', value]),
     ),
   ];
   if (term) {
-    wanted.push([TERMS_PATH, 'array-contains-any', term.anyOf]);
+    wanted.push([termsPath(term.kind), 'array-contains-any', term.anyOf]);
   }
   if (ownerId) {
     wanted.push(['ownerId', '==', ownerId]);

@@ -3,8 +3,9 @@ import type { Category } from '../listing/category';
 import type { FieldKey } from '../listing/fields';
 import type { ListingFacts } from '../listing/listing';
 import type { Millis } from '../time';
-import { numberChoices, numberTerms } from './index/terms';
+import { numberChoices, numberTerms } from './index/numberTerms';
 import { choiceValues } from './matches';
+import { leftWhole } from './narrowing';
 import type { Search } from './search';
 
 export const SAVED_SEARCH_LIMIT = 20;
@@ -50,6 +51,9 @@ const wantedValues = (search: Search, facet: Facet): string[] => {
   if (facet === 'numberTerm') {
     return numberChoices(search)[0]?.anyOf ?? [];
   }
+  if (leftWhole(search, facet)) {
+    return [];
+  }
   const { min = 0, max } = search.ranges[facet] ?? {};
   return search.choices[facet] ?? (min === max ? [String(min)] : []);
 };
@@ -80,7 +84,7 @@ export const bucketsOf = (listing: ListingFacts): string[] =>
           ANY,
           ...facets.flatMap(facet =>
             facet === 'numberTerm'
-              ? numberTerms(listing)
+              ? Object.values(numberTerms(listing)).flat()
               : choiceValues(listing, facet),
           ),
         ]),

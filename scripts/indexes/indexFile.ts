@@ -9,12 +9,13 @@ import { CATEGORIES } from '../../domain/listing/category';
 import { filterFields } from '../../domain/listing/fields';
 import { REQUEST_ORDERS } from '../../domain/requests/browse';
 import { stepsOf } from '../../domain/search/index/steps';
+import { TERM_KINDS } from '../../domain/search/index/terms';
 import {
   choicePath,
   SORT_ORDERS,
   sortsByPrice,
   stepPath,
-  TERMS_PATH,
+  termsPath,
 } from '../../domain/search/plan';
 import { type Sort, SORTS } from '../../domain/search/search';
 
@@ -69,7 +70,7 @@ const searchQueries = (sort: Sort): Query[] => {
   ];
   return mergeable(
     'listingCards',
-    [...paths.map(equality), membership(TERMS_PATH)],
+    [...paths.map(equality), ...TERM_KINDS.map(termsPath).map(membership)],
     SORT_ORDERS[sort],
   );
 };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  car,
   flat,
   idsOf,
   market,
@@ -18,6 +19,7 @@ import { matches } from '../matches';
 import { firstCursor, readResults } from '../page';
 import { decodeSearch, tidySearch } from '../params';
 import { planSearch } from '../plan';
+import { searchForText } from '../refine';
 import { emptySearch, SORTS } from '../search';
 import { bucketsOf, watchOf } from '../watch';
 import { cardAndSearch } from './searches';
@@ -114,6 +116,84 @@ test('a range that nothing can fit needs no query', () =>
   expect(
     planSearch(decodeSearch('category=car&year=2024-2020'), 'newest'),
   ).toBeNull());
+
+describe('a model narrows only its own make, and an area its own city', () => {
+  const cards = cardsOf(
+    [
+      ...['nissan-patrol', 'nissan-sunny', 'toyota-camry', 'kia-sportage'].map(
+        model =>
+          car({ id: model, attrs: { make: model.split('-')[0], model } }),
+      ),
+      ...[
+        'dubai-dubai-marina',
+        'dubai-al-barari',
+        'sharjah-muwailih-commercial',
+      ].map(area =>
+        flat({
+          id: area,
+          emirate: area.split('-')[0],
+          attrs: { city: area.split('-')[0], area },
+        }),
+      ),
+    ].map(advert => published(advert)),
+  );
+
+  test.each([
+    ['toyota or nissan patrol', ['nissan-patrol', 'toyota-camry']],
+    ['toyota or nissan patrol clean', ['nissan-patrol', 'toyota-camry']],
+    ['nissan patrol', ['nissan-patrol']],
+    ['corolla or patrol', ['nissan-patrol']],
+    [
+      'flat in sharjah or dubai marina',
+      ['dubai-dubai-marina', 'sharjah-muwailih-commercial'],
+    ],
+  ])('%s', async (text, expected) => {
+    const search = searchForText(text, 'car');
+    const { buckets } = watchOf(search);
+    const alerting = cards.filter(
+      card =>
+        matches(search, card) &&
+        bucketsOf(card).some(bucket => buckets.includes(bucket)),
+    );
+
+    expect(
+      (
+        await allResults(memorySource(cards), { search, sort: 'newest' })
+      ).sort(),
+    ).toEqual(expected);
+    expect(idsOf(alerting)).toEqual(expected);
+  });
+
+  test('and Firestore alone can count them', async () =>
+    expect(
+      await countResults(memorySource(cards), {
+        search: searchForText('toyota or nissan patrol', 'car'),
+        hiddenOwners: [],
+      }),
+    ).toEqual({ value: 2, atLeast: false }));
+});
+
+test('Featured takes one trip for a page while no boost has lapsed', async () => {
+  const source = memorySource(
+    cardsOf(
+      market(200).map((state, index) =>
+        index % 30
+          ? state
+          : applyMove(
+              state,
+              { type: 'boost', pack: STANDARD_PACKAGES.vip },
+              NOW,
+            ),
+      ),
+    ),
+  );
+  await readResults(
+    source,
+    { search: emptySearch('car'), sort: 'featured', hiddenOwners: [] },
+    firstCursor(NOW),
+  );
+  expect(source.cost).toEqual({ reads: 20, trips: 1 });
+});
 
 describe('order', () => {
   const search = emptySearch('property');

@@ -6,16 +6,15 @@ import {
 } from '../../listing/listing';
 import { twinKeys } from '../../moderation/hints';
 import { stepValues } from './steps';
-import { termsOf } from './terms';
+import { type Terms, termsOf } from './terms';
 
 /** A `listingCards` document: the card, and what Firestore finds and sorts it by. */
 export interface IndexedCard extends ListingCard {
   sortPrice: number;
   popularity: number;
   rankWeight: number;
-  index: {
+  index: Terms & {
     steps: Record<string, boolean>;
-    terms: string[];
     twins: string[];
   };
 }
@@ -26,8 +25,8 @@ export const indexedCardOf = (listing: Listing): IndexedCard => ({
   popularity: listing.popularity,
   rankWeight: listing.rankWeight,
   index: {
+    ...termsOf(listing),
     steps: stepValues(listing),
-    terms: termsOf(listing),
     twins: twinKeys(listing),
   },
 });

@@ -1,98 +1,64 @@
-import { entriesOf, unique } from '../../collections';
+import { entriesOf } from '../../collections';
+import { type FieldKey, filterFields } from '../../listing/fields';
 import type { ListingFacts } from '../../listing/listing';
-import { collectableDigits } from '../../listing/numberPatterns';
-import type { DigitRules, Search } from '../search';
+import { choiceValues } from '../matches';
+import { leftWhole } from '../narrowing';
+import type { Search } from '../search';
 import { titleWords } from '../text/fold';
+import { numberChoices, numberTerms } from './numberTerms';
 
-/** Every mask over this many final digits is indexed, which covers any plate. */
-const MASKED_DIGITS = 5;
-
-const MARKS: Record<keyof DigitRules, string> = {
-  startsWith: 's:',
-  endsWith: 'e:',
-  contains: 'c:',
-  mask: 'm:',
-};
-
-const digitTerm = (rule: keyof DigitRules, value: string): string =>
-  MARKS[rule] +
-  (rule === 'mask' && value.length > MASKED_DIGITS
-    ? `+${value.slice(-MASKED_DIGITS)}`
-    : value);
-
-const patternTerm = (pattern: string): string => `p:${pattern}`;
-
-const wordsTerm = (words: string[]): string => [...words].sort().join(' ');
-
-const masksOf = (digits: string): string[] =>
-  [...digits.slice(-MASKED_DIGITS)].reduce(
-    (masks, digit) => masks.flatMap(mask => [mask + digit, `${mask}X`]),
-    [digits.slice(0, -MASKED_DIGITS)],
-  );
-
-const prefixesOf = (digits: string): string[] =>
-  [...digits].map((_, index) => digits.slice(0, index + 1));
-
-export const numberTerms = ({
-  attrs: { digits, numberType = [] },
-}: ListingFacts): string[] => {
-  if (!digits) {
-    return [];
-  }
-  const suffixes = [...digits].map((_, index) => digits.slice(index));
-  const values: Record<keyof DigitRules, string[]> = {
-    startsWith: [digits, collectableDigits(digits)].flatMap(prefixesOf),
-    endsWith: suffixes,
-    contains: suffixes.flatMap(prefixesOf),
-    mask: masksOf(digits),
-  };
-  return unique([
-    ...entriesOf(values).flatMap(([rule, all]) =>
-      all.map(value => digitTerm(rule, value)),
-    ),
-    ...numberType.map(patternTerm),
-  ]);
-};
-
-/** Everything by which a card can be found with one array filter. */
-export const termsOf = (listing: ListingFacts): string[] => {
-  const words = titleWords(listing.title);
-  const pairs = words.flatMap((word, index) =>
-    words.slice(index + 1).map(other => wordsTerm([word, other])),
-  );
-  return [...words, ...pairs, ...numberTerms(listing)];
-};
+/** Each kind has its own array, since the emulator's time goes by an array's length. */
+export const TERM_KINDS = ['words', 'pairs', 'tags', 'masks'] as const;
+export type TermKind = (typeof TERM_KINDS)[number];
+export type Terms = Record<TermKind, string[]>;
 
 export interface TermChoice {
+  kind: TermKind;
   anyOf: string[];
   /** Whether the term says all that its part of the search says. */
   exact: boolean;
 }
 
-const knownDigits = ({ anyOf }: TermChoice): number =>
-  anyOf.join().replace(/\D/g, '').length;
+const wordsTerm = (words: string[]): string => [...words].sort().join(' ');
 
-/** The terms that could stand for a search's digits and patterns, rarest first. */
-export const numberChoices = ({ digits, choices }: Search): TermChoice[] => [
-  ...entriesOf(digits)
-    .map(([rule, value]) => ({
-      anyOf: [digitTerm(rule, value)],
-      exact: rule !== 'mask' || value.length <= MASKED_DIGITS,
-    }))
-    .sort((a, b) => knownDigits(b) - knownDigits(a)),
-  ...(choices.numberType
-    ? [{ anyOf: choices.numberType.map(patternTerm), exact: true }]
-    : []),
-];
+const fieldTags = (key: FieldKey, values: string[]): string[] =>
+  values.map(value => `${key}:${value}`);
 
-export const termChoices = (search: Search): TermChoice[] => {
-  const longest = [...search.words]
-    .sort((a, b) => b.length - a.length)
-    .slice(0, 2);
-  return [
-    ...numberChoices(search),
-    ...(longest.length > 0
-      ? [{ anyOf: [wordsTerm(longest)], exact: search.words.length <= 2 }]
-      : []),
-  ];
+/** A make and its model share an array, so that one filter can ask for either. */
+const lineageOf = (listing: ListingFacts): string[] =>
+  filterFields(listing.category)
+    .flatMap(field =>
+      field.type === 'catalog' && field.parent
+        ? [field.parent as FieldKey, field.key]
+        : [],
+    )
+    .flatMap(key => fieldTags(key, choiceValues(listing, key)));
+
+/** Everything by which a card can be found with one array filter. */
+export const termsOf = (listing: ListingFacts): Terms => {
+  const words = titleWords(listing.title);
+  const pairs = words.flatMap((word, index) =>
+    words.slice(index + 1).map(other => wordsTerm([word, other])),
+  );
+  const { tags, masks } = numberTerms(listing);
+  return { words, pairs, tags: [...tags, ...lineageOf(listing)], masks };
 };
+
+const wordChoices = ({ words }: Search): TermChoice[] => {
+  const longest = [...words].sort((a, b) => b.length - a.length).slice(0, 2);
+  const kind = words.length === 1 ? 'words' : 'pairs';
+  return words.length > 0
+    ? [{ kind, anyOf: [wordsTerm(longest)], exact: words.length <= 2 }]
+    : [];
+};
+
+const lineageChoices = (search: Search): TermChoice[] =>
+  entriesOf(search.choices).flatMap(([key, values]) => {
+    const whole = leftWhole(search, key);
+    const anyOf = whole && [...fieldTags(...whole), ...fieldTags(key, values)];
+    return anyOf ? { kind: 'tags', anyOf, exact: true } : [];
+  });
+
+/** A query takes the first. The phone checks the others. */
+export const termChoices = (search: Search): TermChoice[] =>
+  [numberChoices, wordChoices, lineageChoices].flatMap(of => of(search));

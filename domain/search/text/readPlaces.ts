@@ -1,4 +1,4 @@
-import { catalogEntry, type CatalogName } from '../../catalog';
+import { catalogEntries, type CatalogName } from '../../catalog';
 import type { Name } from '../../catalog/names';
 import { isCue, isKnown, type Phrase } from './phrases';
 import {
@@ -50,14 +50,21 @@ const areasMeant = (
   );
 };
 
-/** So that `marina` and `marina dubai` are one search. */
-const dropImpliedEmirates = ({ choices }: Reading): void => {
-  const isImplied = choices.city?.every(city =>
-    choices.emirate?.includes(catalogEntry('city', city)?.parent ?? ''),
-  );
-  if (isImplied) {
-    delete choices.emirate;
+/**
+ * Beside a city, an emirate either says where that is, as in `marina dubai`, or is
+ * another place to look, as in `ajman or al ain`.
+ */
+const foldEmiratesIntoCities = (reading: Reading): void => {
+  const { city: named, emirate: emirates = [] } = reading.choices;
+  if (!named) {
+    return;
   }
+  emirates
+    .map(emirate => catalogEntries('city', emirate))
+    .filter(cities => !cities.some(({ id }) => named.includes(id)))
+    .flat()
+    .forEach(({ id }) => addChoice(reading, 'city', id));
+  delete reading.choices.emirate;
 };
 
 export const readAreas = (reading: Reading): void => {
@@ -77,5 +84,5 @@ export const readAreas = (reading: Reading): void => {
     const part = next && /^\d$/.test(next.words.join('')) ? [next] : [];
     markRead(reading, [phrase, ...part], EVIDENCE.clear);
   });
-  dropImpliedEmirates(reading);
+  foldEmiratesIntoCities(reading);
 };

@@ -65,7 +65,10 @@ const isServed = ({ collection, filters, sorts }, indexes) => {
 const singleFilters = category =>
   [
     {},
+    { words: 'sea' },
     { words: 'sea view' },
+    { contains: '786' },
+    { mask: '7X7' },
     ...filterFields(category).flatMap(field =>
       field.type === 'integer'
         ? field.steps.map(step => ({ [field.key]: `${step}-` }))
