@@ -178,13 +178,22 @@ test('in Arabic the gallery goes forward from its first photo, and opens the one
   await loaded(phone.page);
   expect(await photoAt(220)).toBe(media[0].url);
 
+  const restingOn = ({ url }) =>
+    expect
+      .poll(() => centreOf(phone.byId('gallery').locator(`img[src="${url}"]`)))
+      .toBe(195);
   const { mouse } = phone.page;
-  // By the arrow: a swipe turns the page by its speed at release, which a script can't fix.
+
   const [forward, back] = ['الصورة التالية', 'الصورة السابقة'].map(
     phone.button,
   );
   expect(await centreOf(forward)).toBeLessThan(await centreOf(back));
   await forward.click();
+  await restingOn(media[1]);
+  await phone.drag([60, 220], [330, 220]);
+  await restingOn(media[2]);
+  await phone.drag([330, 220], [60, 220]);
+  await restingOn(media[1]);
   await expect(phone.text('2 من 3')).toBeVisible();
   await expect(phone.byId('viewer')).toHaveCount(0);
   await expect(async () => {

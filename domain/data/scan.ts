@@ -16,6 +16,8 @@ interface ScanOptions<Item> {
   after: Cursor | null;
   keep?: (item: Item) => boolean;
   size?: number;
+  /** How many more to ask for at first, where `keep` is likely to reject some. */
+  spare?: number;
   budget?: number;
 }
 
@@ -27,13 +29,14 @@ export const scan = async <Name extends CollectionName>(
     after,
     keep = () => true,
     size = PAGE_SIZE,
+    spare = 0,
     budget = READ_BUDGET,
   }: ScanOptions<Documents[Name]>,
 ): Promise<Page<Documents[Name]> & { reads: number }> => {
   const items: Documents[Name][] = [];
   let next = after;
   let reads = 0;
-  let batch = size;
+  let batch = size + spare;
 
   while (items.length < size && reads < budget) {
     const limit = Math.min(batch, budget - reads);

@@ -29,6 +29,9 @@ export interface ResultsRequest {
   hiddenOwners: readonly string[];
 }
 
+/** A few more reads cost less than the second round trip that they usually save. */
+const SPARE_READS = 8;
+
 interface Leg {
   query: Query<'listingCards'>;
   takes(card: IndexedCard): boolean;
@@ -40,13 +43,9 @@ const hasLapsed = (card: IndexedCard, now: Millis): boolean =>
 
 /** Split, it reads the running boosts and then all else by date, lapsed ones included. */
 const legsOf = (
-  { search, sort }: ResultsRequest,
+  query: Query<'listingCards'>,
   { split, asOf }: ResultsCursor,
 ): Leg[] => {
-  const query = planSearch(search, sort)?.query;
-  if (!query) {
-    return [];
-  }
   if (!split) {
     return [{ query, takes: () => true }];
   }
@@ -84,7 +83,11 @@ export const readResults = async (
 ): Promise<ResultsPage> => {
   const { search, sort, hiddenOwners } = request;
   const { asOf } = cursor;
-  const legs = legsOf(request, cursor);
+  const plan = planSearch(search, sort);
+  if (!plan) {
+    return { items: [], next: null };
+  }
+  const legs = legsOf(plan.query, cursor);
   const cards: IndexedCard[] = [];
   let { leg, after } = cursor;
   let budget = READ_BUDGET;
@@ -94,6 +97,7 @@ export const readResults = async (
       after,
       budget,
       size: PAGE_SIZE - cards.length,
+      spare: plan.exact ? 0 : SPARE_READS,
       keep: card =>
         takes(card) &&
         !hiddenOwners.includes(card.ownerId) &&

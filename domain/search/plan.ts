@@ -1,9 +1,10 @@
 import { entriesOf } from '../collections';
 import type { Filter, Order, Query } from '../data/query';
-import { type FieldKey, FIELDS } from '../listing/fields';
+import { type Field, type FieldKey, FIELDS } from '../listing/fields';
+import { isAlwaysGiven } from '../listing/fields/field';
 import { stepsAround } from './index/steps';
 import { termChoices, type TermKind } from './index/terms';
-import { leftWhole } from './narrowing';
+import { isImpliedByChild, leftWhole } from './narrowing';
 import type { Search, Sort } from './search';
 
 export const SORT_ORDERS: Record<Sort, Order[]> = {
@@ -51,6 +52,15 @@ const choiceFilter = (key: FieldKey, values: string[]): Filter => {
     : [choicePath(key), 'in', values];
 };
 
+/** Choices that every card passes anyway, and that would only multiply the query. */
+const goesWithoutSaying = (search: Search, key: FieldKey): boolean => {
+  const field: Field = FIELDS[key];
+  return field.type === 'choice'
+    ? isAlwaysGiven(field) &&
+        field.options.length === search.choices[key]?.length
+    : isImpliedByChild(search, key);
+};
+
 const widthOf = ([, , value]: Filter): number =>
   Array.isArray(value) ? value.length : 1;
 
@@ -87,7 +97,12 @@ export const planSearch = (
   const wanted: Filter[] = [
     ['category', '==', search.category],
     ...entriesOf(search.choices)
-      .filter(([key]) => FIELDS[key].type !== 'tags' && !leftWhole(search, key))
+      .filter(
+        ([key]) =>
+          FIELDS[key].type !== 'tags' &&
+          !leftWhole(search, key) &&
+          !goesWithoutSaying(search, key),
+      )
       .map(([key, values]) => choiceFilter(key, values)),
     ...steps.flatMap(({ slots }) =>
       slots.map(([slot, value]): Filter => [stepPath(slot), '==', value]),

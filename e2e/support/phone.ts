@@ -27,6 +27,12 @@ export const phoneOf = page => {
     text: text => inFront(page.getByText(text, { exact: true })),
     byId: id => inFront(page.getByTestId(id)),
     tap: name => button(name).last().click(),
+    drag: async (from, to) => {
+      await page.mouse.move(...from);
+      await page.mouse.down();
+      await page.mouse.move(...to, { steps: 20 });
+      await page.mouse.up();
+    },
     /** Opens a link in the running app, without a restart. */
     follow: path =>
       page.evaluate(url => {

@@ -67,6 +67,9 @@ export interface CodeField extends BaseField {
 export type FieldShape =
   ChoiceField | TagsField | CatalogField | IntegerField | FlagField | CodeField;
 
+export const isAlwaysGiven = (field: FieldShape): boolean =>
+  !field.optional && !field.shownWhen && !field.requiredWhen;
+
 /** Steps that make "up to" exact at each of these thousands. */
 export const upToThousands = (thousands: number[]): number[] =>
   thousands.map(count => count * 1000 + 1);

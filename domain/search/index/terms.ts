@@ -1,8 +1,8 @@
 import { entriesOf } from '../../collections';
-import { type FieldKey, filterFields } from '../../listing/fields';
+import type { FieldKey } from '../../listing/fields';
 import type { ListingFacts } from '../../listing/listing';
 import { choiceValues } from '../matches';
-import { leftWhole } from '../narrowing';
+import { leftWhole, lineagesOf } from '../narrowing';
 import type { Search } from '../search';
 import { titleWords } from '../text/fold';
 import { numberChoices, numberTerms } from './numberTerms';
@@ -25,13 +25,9 @@ const fieldTags = (key: FieldKey, values: string[]): string[] =>
   values.map(value => `${key}:${value}`);
 
 /** A make and its model share an array, so that one filter can ask for either. */
-const lineageOf = (listing: ListingFacts): string[] =>
-  filterFields(listing.category)
-    .flatMap(field =>
-      field.type === 'catalog' && field.parent
-        ? [field.parent as FieldKey, field.key]
-        : [],
-    )
+const lineageTags = (listing: ListingFacts): string[] =>
+  lineagesOf(listing.category)
+    .flatMap(({ parent, child }) => [parent, child])
     .flatMap(key => fieldTags(key, choiceValues(listing, key)));
 
 /** Everything by which a card can be found with one array filter. */
@@ -41,7 +37,7 @@ export const termsOf = (listing: ListingFacts): Terms => {
     words.slice(index + 1).map(other => wordsTerm([word, other])),
   );
   const { tags, masks } = numberTerms(listing);
-  return { words, pairs, tags: [...tags, ...lineageOf(listing)], masks };
+  return { words, pairs, tags: [...tags, ...lineageTags(listing)], masks };
 };
 
 const wordChoices = ({ words }: Search): TermChoice[] => {

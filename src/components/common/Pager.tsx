@@ -50,6 +50,7 @@ export const Pager = <Item,>({
   const { t } = useWording();
   const [size, onLayout] = useLayoutSize();
   const [current, setCurrent] = useState(initialIndex);
+  const [draggedFrom, setDraggedFrom] = useState(initialIndex);
   const carousel = useRef<CarouselRef>(null);
   const movedAt = useRef(0);
   const mayMove = useMayMove();
@@ -93,6 +94,11 @@ export const Pager = <Item,>({
           autoplay={rotating ? mayMove : false}
           autoplayInterval={5 * SECOND}
           scrollEnabled={!locked}
+          // Only a flick turns a page in "page" mode. A drag past half way should too.
+          snapMode={current === draggedFrom ? 'page' : 'nearest'}
+          snapMomentum={0}
+          overscrollEnabled={false}
+          onScrollStart={() => setDraggedFrom(current)}
           renderWindowSize={rotating ? undefined : 5}
           onConfigurePanGesture={configure}
           onProgressChange={onProgress}
