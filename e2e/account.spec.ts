@@ -101,10 +101,8 @@ test('signing out warns of unsent messages, and leaves nothing for the next acco
   expect(await market.all(QUERIES.everyChatOf(user.id))).toEqual([]);
 });
 
-test('a user changes their name and phone, then deletes the account', async ({
-  open,
-}) => {
-  const user = await market.member({ walletBalanceFils: 5150 });
+test('a user changes their name, phone and e-mail', async ({ open }) => {
+  const user = await market.member();
   const phone = await open('/account', { as: user });
   const number = newPhone();
   await phone.fill({ 'Your name': 'Renamed' });
@@ -116,8 +114,18 @@ test('a user changes their name and phone, then deletes the account', async ({
   await phone.fill({ 'Mobile number': number });
   await enterCode(phone, number, 'Confirm');
   await expect(phone.text(formatPhone(number))).toBeVisible();
+  const email = `new-${user.email}`;
+  await phone.tap(/^E-mail/);
+  await phone.fill({ 'E-mail': ` ${email.toUpperCase()}` });
+  await enterCode(phone, email, 'Confirm');
+  await expect(phone.button(/^E-mail/)).toContainText(email);
+});
 
-  await phone.page.goto('/settings');
+test('deleting an account shows the balance lost, and takes a code', async ({
+  open,
+}) => {
+  const user = await market.member({ walletBalanceFils: 5150 });
+  const phone = await open('/settings', { as: user });
   await phone.tap('Delete account');
   await expect(
     phone.text('Your wallet balance of AED 51.50 will be lost.'),

@@ -163,7 +163,7 @@ test('a collector filters plates by a mask, and a bad bound is named', async ({
   ).toHaveCount(0);
 });
 
-test('in Arabic the gallery goes forward from its first photo, and opens the one shown', async ({
+test('in Arabic the gallery goes forward from its first photo, and zooms the one shown', async ({
   open,
 }) => {
   const seller = await market.member();
@@ -201,6 +201,13 @@ test('in Arabic the gallery goes forward from its first photo, and opens the one
     await expect(phone.byId('viewer')).toBeVisible({ timeout: 1000 });
   }).toPass();
   await expect.poll(() => photoAt(450)).toBe(media[1].url);
+  const shown = phone.byId('viewer').locator(`img[src="${media[1].url}"]`);
+  await expect(async () => {
+    await mouse.dblclick(195, 450);
+    await expect
+      .poll(async () => (await shown.boundingBox()).width, { timeout: 3000 })
+      .toBeGreaterThan(700);
+  }).toPass();
 
   await phone.tap('رجوع');
   const lefts = await phone.text(/للتواصل/).evaluate(({ firstChild: text }) =>

@@ -60,10 +60,7 @@ test('acceptance 9: a blocked user’s posts are hidden, and their chat is read-
   await a.byId('listing-card').getByRole('link').click();
   await a.tap('More actions');
   await a.tap('Block');
-  await a.page
-    .getByRole('alertdialog')
-    .getByRole('button', { name: 'Block' })
-    .click();
+  await a.confirm('Block');
   await a.tap('Back');
 
   await expect(a.heading('No matches')).toBeVisible();
@@ -77,6 +74,30 @@ test('acceptance 9: a blocked user’s posts are hidden, and their chat is read-
   await a.tap('Blocked users');
   await a.tap('Unblock');
   await expect(b.field('Message')).toBeVisible();
+});
+
+test('a seller rejects an offer, and blocks from the chat and from the profile', async ({
+  open,
+}) => {
+  const { owner, user, key, chatPath } = await setUp();
+  await user.call('createOffer', { ...key, id: randomUUID(), amountAED: 100 });
+  const phone = await open(chatPath, { as: owner });
+  await phone.tap('Reject');
+  await expect(phone.byId('offer')).toHaveText(/Rejected.*100$/);
+  expect(await market.inbox(user)).toMatchObject([{ code: 'offerRejected' }]);
+
+  const block = async () => {
+    await phone.tap('More actions');
+    await phone.tap('Block');
+    await phone.confirm('Block');
+  };
+  await block();
+  await expect(phone.text('This chat is read-only')).toBeVisible();
+  await phone.follow(`/seller/${user.id}`);
+  await phone.tap('Unblock');
+  await expect(phone.tab('Reviews')).toBeVisible();
+  await block();
+  await expect(phone.heading('You blocked this user')).toBeVisible();
 });
 
 test('acceptance 12: messages queue offline, outlast a restart, and arrive in order', async ({
@@ -138,6 +159,29 @@ test('messages show as typed, bad ones are refused and kept, and older ones page
       .evaluate(list => (list.scrollTop = list.scrollHeight));
     await expect(phone.text('The very first')).toBeVisible({ timeout: 500 });
   }).toPass({ intervals: [100] });
+});
+
+test('with the system’s permission refused, news reaches the inbox alone', async ({
+  open,
+}) => {
+  const { owner, user, key } = await setUp();
+  await user.say(key, 'Hello');
+  const phone = await open('/settings', { as: user });
+  const alerts = [];
+  phone.page.on(
+    'console',
+    line => line.text().startsWith('Alert') && alerts.push(line.text()),
+  );
+  await phone.flipSwitch('alerts', 'denied');
+  await phone.tap('Enable');
+  await expect.poll(phone.stored).toContain('denied');
+  await expect(phone.text(/^Alerts are off/)).toBeVisible();
+
+  await owner.say(key, 'Hello to you');
+  await phone.tap('Back');
+  await phone.tap('Notifications, 1 unread');
+  await expect(phone.link(/^New message/)).toBeVisible();
+  expect(alerts).toEqual([]);
 });
 
 test('alerts follow our own prompt, and a toggle silences them but not the inbox', async ({

@@ -29,6 +29,29 @@ test('acceptance 11: a reversed budget is refused, and corrected it goes to pend
   ).toBeVisible();
 });
 
+test('a request is edited, closed and deleted by its owner', async ({
+  open,
+}) => {
+  const user = await market.member();
+  const { id } = await market.request(user, 'Wanted Peugeot 508');
+  const phone = await open('/requests', { as: user });
+  await phone.tab('My requests').click();
+  await phone.link(/Peugeot 508/).click();
+  await phone.tap('Edit');
+  await expect(phone.field('Maximum budget')).toHaveValue('500,000');
+  await phone.fill({ 'Maximum budget': '40k' });
+  await phone.tap('Submit for review');
+  await expect(phone.text('Pending')).toBeVisible();
+
+  await market.judgeRequest(id);
+  await phone.link(/^Live.*40,000/).click();
+  await phone.tap('Close request');
+  await expect(phone.text('Closed')).toBeVisible();
+  await phone.tap('Delete');
+  await phone.confirm('Delete');
+  await expect(phone.heading('You have no requests')).toBeVisible();
+});
+
 test('a request in Arabic is matched once by a later listing in English, and answered', async ({
   open,
 }) => {
@@ -69,6 +92,23 @@ test('a request in Arabic is matched once by a later listing in English, and ans
   await seller.button('Answer with my listing').first().click();
   await expect(seller.text('Sent to the buyer')).toBeVisible();
   await expect(buyer.heading('ردود البائعين')).toBeVisible();
+});
+
+test('a lower price reaches those who saved the listing, once it is approved', async ({
+  open,
+}) => {
+  const [user, owner] = await Promise.all([market.member(), market.member()]);
+  const { id } = await market.publish(owner);
+  await market.save(user, id);
+  const phone = await open('/saved', { as: user });
+  await expect(phone.byId('listing-card')).toContainText('55,000');
+  await market.edit(owner, id, { priceAED: 49_000 });
+  await market.judge(id);
+
+  await expect(phone.byId('listing-card')).toContainText('49,000');
+  await phone.follow('/inbox');
+  await phone.link(/^Price dropped to AED 49,000/).click();
+  await expect(phone.heading('2016 Toyota Camry')).toBeVisible();
 });
 
 test('a saved search alerts its owner, and opens its results', async ({

@@ -25,9 +25,23 @@ test('a buyer reviews a seller after a chat, once', async ({ open }) => {
   await expect(phone.button('Write a review')).toHaveCount(0);
 });
 
-test('a verified identity earns the badge', async ({ open }) => {
+test('an identity check is rejected with a reason, and a second try earns the badge', async ({
+  open,
+}) => {
   const user = await market.member();
-  const phone = await open('/verify', { as: user });
+  await user.call('submitIdentity', market.identityImages(user));
+  const [phone, moderator] = await Promise.all([
+    open('/verify', { as: user }),
+    consoleAt(open, 'Identity'),
+  ]);
+  await (
+    await queueItem(moderator, user.displayName)
+  )
+    .getByRole('button', { name: 'Reject' })
+    .click();
+  await moderator.radio(/selfie/i).click();
+  await moderator.tap('Reject');
+  await expect(phone.text('Not approved. You can try again')).toBeVisible();
   for (const [index, part] of [/front/, /back/, /^Selfie/].entries()) {
     await phone.pickFiles(part, PHOTOS[index]);
   }
@@ -37,10 +51,9 @@ test('a verified identity earns the badge', async ({ open }) => {
   await phone.tap('Submit for review');
   await expect(phone.heading('In review')).toBeVisible();
 
-  const item = await queueItem(
-    await consoleAt(open, 'Identity'),
-    user.displayName,
-  );
+  await moderator.tab('History').click();
+  await moderator.tab(/^Identity/).click();
+  const item = await queueItem(moderator, user.displayName);
   await expect
     .poll(() =>
       item

@@ -71,6 +71,31 @@ test('acceptance 7: 300 AED and VIP leave 51, the carousel and thirty days', asy
   await user.call('changeListing', { id, move: 'delete' });
 });
 
+test('the free boost is used once, and replacing it shows the days lost', async ({
+  open,
+}) => {
+  const { user, id } = await sellerWith(9900);
+  const phone = await open('/my-listings', { as: user });
+  await phone.tap('Boost');
+  await phone.radio(/Free/).click();
+  await phone.tap('Start free boost');
+  await phone.tap('Done');
+  await expect(phone.byId('own-listing')).toContainText('3 days left');
+
+  await phone.tap('Boost');
+  await expect(
+    phone.text(/^This replaces your current boost.*3 days/),
+  ).toBeVisible();
+  await expect(phone.radio(/Free/)).toBeDisabled();
+  await phone.tap('Pay AED 99');
+  await phone.tap('Done');
+  await expect(phone.byId('own-listing')).toContainText('14 days left');
+  expect([
+    await market.balance(user),
+    (await market.read('listings', id)).boostTier,
+  ]).toEqual([0, 'featured']);
+});
+
 test('a boost by card is blocked offline, declined, and then paid', async ({
   open,
 }) => {

@@ -107,6 +107,7 @@ export const marketOn = server => {
   const judge = (id, grounds?) =>
     approve('judgeListing', 'listings', id, grounds);
 
+  const judgeRequest = id => approve('judgeRequest', 'requests', id);
   const request = async (owner, title, changes = {}) => {
     const input = {
       ...withTitleUnderstood(requestFor(emptySearch('car'), title), true),
@@ -117,7 +118,7 @@ export const marketOn = server => {
       draftId: randomUUID(),
       request: input,
     });
-    return approve('judgeRequest', 'requests', id);
+    return judgeRequest(id);
   };
 
   return {
@@ -128,6 +129,7 @@ export const marketOn = server => {
     upload,
     submit,
     judge,
+    judgeRequest,
     request,
     publish: async (owner, changes?) =>
       judge((await submit(owner, changes)).id),

@@ -27,6 +27,8 @@ export const phoneOf = page => {
     text: text => inFront(page.getByText(text, { exact: true })),
     byId: id => inFront(page.getByTestId(id)),
     tap: name => button(name).last().click(),
+    confirm: name =>
+      page.getByRole('alertdialog').getByRole('button', { name }).click(),
     drag: async (from, to) => {
       await page.mouse.move(...from);
       await page.mouse.down();
