@@ -46,10 +46,10 @@
       textarea {
         outline: none;
       }
-      /* A covered screen has to keep its size, or its list forgets where it was. */
+      /* A covered screen has to keep its layout, or its list forgets where it was. */
       #phone div[aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       @media (min-width: 820px) {
         #phone {

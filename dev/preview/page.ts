@@ -1,6 +1,7 @@
 import { I18nManager, TextInput } from 'react-native';
 import { FONTS } from '../../src/constants/typography';
 import type { Direction } from '../../src/device/device';
+import { nextPaint } from '../../src/utils/nextPaint';
 
 /** Supplies what a phone has and react-native-web lacks, and gives the app's element. */
 export const preparePage = (direction: Direction): HTMLElement => {
@@ -30,7 +31,7 @@ export const preparePage = (direction: Direction): HTMLElement => {
         '[inert]:not([aria-hidden=true]), div[aria-hidden=true]:not([inert], [style*="display: none"])',
       )
       .forEach(element => (element.inert = !element.inert));
-  new MutationObserver(refresh).observe(phone, {
+  new MutationObserver(() => nextPaint().then(refresh)).observe(phone, {
     subtree: true,
     childList: true,
     attributeFilter: ['aria-hidden'],

@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import { StyleSheet } from 'react-native';
 import { cardOf } from '../../domain/listing/listing';
 import type { MediaItem } from '../../domain/media/media';
 import { Gone } from '../components/common/EmptyState';
@@ -38,7 +39,7 @@ export const ListingScreen: FC<ScreenProps<'Listing'>> = ({
 }) => {
   const { t, format } = useWording();
   const userId = useUserId();
-  // The card's own facts paint at the tap. All else follows without holding that up.
+  // The photo, name and price paint at the tap. All else follows without holding that up.
   const painted = useAfterPaint();
   const loading = useDoc('listings', painted ? id : null);
   const listing = loading.data;
@@ -84,12 +85,16 @@ export const ListingScreen: FC<ScreenProps<'Listing'>> = ({
           drawnCover={listing?.drawnCover ?? card.category === 'number'}
         />
         {listing && isOwn ? <OwnerStatus listing={listing} /> : null}
-        <Overview facts={card}>
-          <Row>
-            <BoostTag listing={card} />
-            <Text type="caption" color="muted">
-              {format.ago(card.publishedAt)}
-            </Text>
+        <Overview facts={card} brief={!painted}>
+          <Row style={styles.byline}>
+            {painted ? (
+              <>
+                <BoostTag listing={card} />
+                <Text type="caption" color="muted">
+                  {format.ago(card.publishedAt)}
+                </Text>
+              </>
+            ) : null}
           </Row>
         </Overview>
         {listing ? (
@@ -117,3 +122,5 @@ export const ListingScreen: FC<ScreenProps<'Listing'>> = ({
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ byline: { minHeight: 24 } });

@@ -1,5 +1,11 @@
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
-import type { FC, PropsWithChildren, ReactElement } from 'react';
+import {
+  type FC,
+  type PropsWithChildren,
+  type ReactElement,
+  startTransition,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, MARGIN, TINTS } from '../../constants/theme';
@@ -8,6 +14,7 @@ import { useOnline } from '../../hooks/data/useOnline';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { RevealContext, useRevealer } from '../../hooks/useReveal';
+import { ScrolledContext } from './BelowFold';
 import { Header } from './Header';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
@@ -56,10 +63,15 @@ export interface BodyProps extends PropsWithChildren {
 /** A screen's scrolling content, inside the page margins. */
 export const Body: FC<BodyProps> = ({ gap = 18, attempts = 0, children }) => {
   const { scroller, content, reveal } = useRevealer(attempts);
+  const [scrolled, setScrolled] = useState(false);
   return (
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      onScroll={
+        scrolled ? undefined : () => startTransition(() => setScrolled(true))
+      }
+      scrollEventThrottle={100}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.fill}
     >
@@ -68,7 +80,9 @@ export const Body: FC<BodyProps> = ({ gap = 18, attempts = 0, children }) => {
         gap={gap}
         style={[styles.body, { paddingBottom: useBottomClearance() }]}
       >
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <RevealContext value={reveal}>
+          <ScrolledContext value={scrolled}>{children}</ScrolledContext>
+        </RevealContext>
       </Column>
     </ScrollView>
   );

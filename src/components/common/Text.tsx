@@ -50,6 +50,11 @@ const sheetFor = (arabic: boolean): Record<string, TextStyle> =>
 
 const LATIN = sheetFor(false);
 const ARABIC = sheetFor(true);
+const INKS = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(COLORS).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 /** The script of the text chooses its font, since the Latin ones have no Arabic. */
 export const Text: FC<TextProps> = ({
@@ -71,7 +76,7 @@ export const Text: FC<TextProps> = ({
       style={[
         (hasArabic(text) ? ARABIC : LATIN)[type],
         styles[own ? directionOf(text) : pageDirection],
-        { color: COLORS[color] },
+        INKS[color],
         own && styles.own,
         centred && styles.centred,
         style,

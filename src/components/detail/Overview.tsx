@@ -9,11 +9,14 @@ import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Price } from '../listing/Price';
 
+export interface OverviewProps extends PropsWithChildren {
+  facts: ListingFacts;
+  /** Stops after the price. */
+  brief?: boolean;
+}
+
 /** The top of a listing, which a card alone is enough to draw. */
-export const Overview: FC<PropsWithChildren<{ facts: ListingFacts }>> = ({
-  facts,
-  children,
-}) => {
+export const Overview: FC<OverviewProps> = ({ facts, brief, children }) => {
   const wording = useWording();
   return (
     <Column gap={8}>
@@ -25,16 +28,18 @@ export const Overview: FC<PropsWithChildren<{ facts: ListingFacts }>> = ({
         {facts.title}
       </Text>
       <Price listing={facts} type="figureHuge" />
-      <Row wrap gap={6}>
-        <Tag
-          tone="action"
-          icon={MapPinIcon}
-          label={EMIRATE_NAMES[facts.emirate][wording.locale]}
-        />
-        {keyFacts(wording, facts).map(fact => (
-          <Tag key={fact} label={fact} />
-        ))}
-      </Row>
+      {brief ? null : (
+        <Row wrap gap={6}>
+          <Tag
+            tone="action"
+            icon={MapPinIcon}
+            label={EMIRATE_NAMES[facts.emirate][wording.locale]}
+          />
+          {keyFacts(wording, facts).map(fact => (
+            <Tag key={fact} label={fact} />
+          ))}
+        </Row>
+      )}
     </Column>
   );
 };

@@ -10,6 +10,7 @@ import { useEnvironment } from '../../context/EnvironmentContext';
 import { useWording } from '../../context/LocaleContext';
 import { valueText } from '../../utils/describeListing';
 import { Banner } from '../common/Banner';
+import { BelowFold } from '../common/BelowFold';
 import { Panel, Row } from '../common/layout';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
@@ -59,12 +60,14 @@ export const Particulars = memo<{ content: ListingContent }>(({ content }) => {
         />
       ) : null}
       <Section title={t('listing.location')}>
-        <PinMap
-          centre={pin}
-          pin={pin}
-          label={t('listing.map')}
-          style={styles.map}
-        />
+        <BelowFold height={styles.map.height}>
+          <PinMap
+            centre={pin}
+            pin={pin}
+            label={t('listing.map')}
+            style={styles.map}
+          />
+        </BelowFold>
       </Section>
     </>
   );
