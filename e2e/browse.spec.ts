@@ -256,6 +256,12 @@ test('a detail plays its video, guides on price, shares, and opens its seller', 
     )
     .toBeGreaterThan(0);
 
+  await phone.heading('Similar listings').scrollIntoViewIfNeeded();
+  await expect(phone.link(/^(VIP |Featured )?AED/).nth(4)).toBeVisible();
+  await expect(
+    phone.page.getByRole('img', { name: 'Map of the location' }),
+  ).toBeVisible();
+
   const shared = phone.handOff('Share');
   await phone.tap('Share');
   expect(await shared).toContain(`${PREVIEW_URL}/listing/advert-0`);

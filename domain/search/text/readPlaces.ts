@@ -1,4 +1,4 @@
-import { catalogEntries, type CatalogName } from '../../catalog';
+import { catalogEntry, type CatalogName } from '../../catalog';
 import type { Name } from '../../catalog/names';
 import { isCue, isKnown, type Phrase } from './phrases';
 import {
@@ -51,19 +51,20 @@ const areasMeant = (
 };
 
 /**
- * Beside a city, an emirate either says where that is, as in `marina dubai`, or is
- * another place to look, as in `ajman or al ain`.
+ * Beside a city, an emirate either says where that is, as in `marina dubai`, or means
+ * the city of its own name, as in `ajman or al ain`.
  */
 const foldEmiratesIntoCities = (reading: Reading): void => {
   const { city: named, emirate: emirates = [] } = reading.choices;
   if (!named) {
     return;
   }
+  const located = reading.phrases.some(phrase => isCue(phrase, 'or'))
+    ? []
+    : named.map(city => catalogEntry('city', city)?.parent);
   emirates
-    .map(emirate => catalogEntries('city', emirate))
-    .filter(cities => !cities.some(({ id }) => named.includes(id)))
-    .flat()
-    .forEach(({ id }) => addChoice(reading, 'city', id));
+    .filter(emirate => !located.includes(emirate))
+    .forEach(namesake => addChoice(reading, 'city', namesake));
   delete reading.choices.emirate;
 };
 

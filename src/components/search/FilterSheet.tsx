@@ -132,7 +132,9 @@ export const FilterSheet: FC<FilterSheetProps> = ({
             <TextField
               key={rule}
               grow
-              label={t(`search.digits.${rule}`)}
+              label={t(
+                rule === 'mask' ? 'search.maskField' : `search.digits.${rule}`,
+              )}
               placeholder={DIGIT_EXAMPLES[rule]}
               inputMode={rule === 'mask' ? 'text' : 'numeric'}
               autoCapitalize="characters"

@@ -105,7 +105,8 @@ export const useLiveList = <Name extends CollectionName>(
     isStalled: false,
     loadMore: () => {
       if (hasMore) {
-        setSize(size + pageSize);
+        // A wider listener reads its rows anew, so doubling keeps the total in proportion.
+        setSize(size * 2);
         live.refetch();
       }
     },

@@ -93,6 +93,13 @@ describe('property', () => {
       'two-bedroom apartments for rent in marina dubai',
     ],
     [
+      'property city=abu-dhabi,al-ain propertyType=villa',
+      'villa abu dhabi or al ain',
+      'فيلا في العين او ابوظبي',
+    ],
+    ['property city=al-ain propertyType=villa', 'villa al ain, abu dhabi'],
+    ['property city=ajman,al-ain propertyType=villa', 'villa ajman, al ain'],
+    [
       'property area=dubai-jumeirah-lake-towers city=dubai bedrooms=0..0',
       'studio JLT',
       'استديو في جي ال تي',

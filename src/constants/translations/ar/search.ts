@@ -22,8 +22,9 @@ export const search = {
   upTo: 'حتى {{value}}',
   between: '{{min}} إلى {{max}}',
   word: '«{{word}}»',
+  maskField: 'الشكل، X لأي رقم',
   digits: {
-    mask: 'الشكل، X لأي رقم',
+    mask: 'الشكل',
     startsWith: 'يبدأ بـ',
     endsWith: 'ينتهي بـ',
     contains: 'يحتوي على',

@@ -22,8 +22,9 @@ export const search = {
   upTo: 'Up to {{value}}',
   between: '{{min}} – {{max}}',
   word: '“{{word}}”',
+  maskField: 'Shape, X for any',
   digits: {
-    mask: 'Shape, X for any',
+    mask: 'Shape',
     startsWith: 'Starts with',
     endsWith: 'Ends with',
     contains: 'Contains',
