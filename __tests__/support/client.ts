@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import {
   connectFirestoreEmulator,
@@ -12,7 +11,7 @@ setLogLevel('silent');
 
 /** The app's side of a project, under its rules, as a guest or as the given user. */
 export const clientOf = (projectId, userId?, port = PORTS.firestore) => {
-  const db = getFirestore(initializeApp({ projectId }, randomUUID()));
+  const db = getFirestore(initializeApp({ projectId }, crypto.randomUUID()));
   connectFirestoreEmulator(db, HOST, port, {
     mockUserToken: userId && { sub: userId },
   });
