@@ -115,7 +115,12 @@ export const SearchScreen: FC<ScreenProps<'Search'>> = ({
                 color: 'action',
                 onPress: submit,
               },
-              ...suggest(text, locale, category).map(itemOf(SearchIcon)),
+              ...suggest(text, locale, category)
+                .filter(
+                  offer =>
+                    offer.text.toLowerCase() !== text.trim().toLowerCase(),
+                )
+                .map(itemOf(SearchIcon)),
             ]}
           />
         )}

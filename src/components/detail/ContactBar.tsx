@@ -3,7 +3,6 @@ import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import type { FC } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   CONTACT_METHODS,
   type ContactMethod,
@@ -12,6 +11,7 @@ import {
 import { useIntent } from '../../context/IntentContext';
 import { useWording } from '../../context/LocaleContext';
 import { useAction } from '../../hooks/data/useAction';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { endedText } from '../../utils/describeListing';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
@@ -38,8 +38,7 @@ const ContactButton: FC<{ listing: Listing; method: ContactMethod }> = ({
   const reach = useAction(() =>
     perform({ type: method, listingId: listing.id, title: listing.title }),
   );
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < 360;
+  const isNarrow = useIsNarrow();
   return (
     <Button
       grow

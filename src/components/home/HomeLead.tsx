@@ -19,6 +19,9 @@ import { Touchable } from '../common/Touchable';
 import { CardStrip } from '../listing/CardStrip';
 import { PosterCard } from '../listing/PosterCard';
 
+/** Any lower, and a poster's words would crowd its photo. */
+const CAROUSEL_HEIGHT = 280;
+
 /** What Home shows above the newest listings. */
 export const HomeLead: FC<{ category: Category }> = ({ category }) => {
   const { t } = useWording();
@@ -33,7 +36,7 @@ export const HomeLead: FC<{ category: Category }> = ({ category }) => {
 
   return (
     <>
-      {vip ? null : <Skeleton heights={[280]} />}
+      {vip ? null : <Skeleton heights={[CAROUSEL_HEIGHT]} />}
       {vip?.length ? (
         <Pager
           key={vip.map(({ id }) => id).join()}
@@ -79,7 +82,12 @@ export const HomeLead: FC<{ category: Category }> = ({ category }) => {
 };
 
 const styles = StyleSheet.create({
-  carousel: { aspectRatio: 5 / 4, borderRadius: RADIUS.hero },
+  carousel: {
+    width: '100%',
+    minHeight: CAROUSEL_HEIGHT,
+    aspectRatio: 5 / 4,
+    borderRadius: RADIUS.hero,
+  },
   wanted: {
     ...SURFACE,
     backgroundColor: TINTS.action,

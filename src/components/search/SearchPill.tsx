@@ -4,6 +4,7 @@ import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 import { COLORS, RADIUS, SURFACE, TOUCH } from '../../constants/theme';
 import { useWording } from '../../context/LocaleContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/layout';
@@ -22,13 +23,14 @@ export const SearchPill: FC<SearchPillProps> = ({
   onFilters,
 }) => {
   const { t } = useWording();
+  const isNarrow = useIsNarrow();
   return (
     <Row grow gap={0} style={styles.pill}>
-      <Touchable onPress={onPress} style={styles.text}>
+      <Touchable aria-label={text} onPress={onPress} style={styles.text}>
         <Icon glyph={SearchIcon} size={18} />
         <Column grow>
           <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {text}
+            {isNarrow ? t('search.title') : text}
           </Text>
         </Column>
       </Touchable>
