@@ -23,7 +23,7 @@ const quietCliHome = (): string => {
  * triggers starts a process of 115 MB for each.
  */
 const FRUGAL = {
-  JAVA_TOOL_OPTIONS: '-Xmx2500m -Xmn800m',
+  JAVA_TOOL_OPTIONS: '-Xmx2g',
   FUNCTIONS_EMULATOR_PARALLEL: '4',
 };
 
