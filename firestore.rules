@@ -73,7 +73,8 @@ service cloud.firestore {
       allow read: if true;
     }
 
-    match /listingCards/{listingId} {
+    // Cards are under their category, and a seller's page reads all three at once.
+    match /{parent=**}/listingCards/{listingId} {
       allow get: if true;
       allow list: if isBounded();
     }

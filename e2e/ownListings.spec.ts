@@ -46,7 +46,7 @@ test('a listing is fixed after a rejection, renewed after it expires, copied and
   await phone.tap('Delete');
   await phone.confirm('Delete');
   await expect(phone.heading('Nothing here')).toBeVisible();
-  expect(await market.read('listingCards', id)).toBeUndefined();
+  expect(await market.readCard(id)).toBeUndefined();
 });
 
 test('an edit of a live listing is rejected, fixed and approved while the old price shows', async ({

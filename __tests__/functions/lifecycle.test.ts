@@ -28,7 +28,7 @@ test.each([1, 2])(
   'random owner, moderator and clock actions keep every promise (seed %i)',
   async seed => {
     const world = newWorld();
-    const { server, read } = world;
+    const { server, read, readCard } = world;
     const random = seededRandom(seed);
     const [seller, moderator] = await Promise.all([
       world.member({ walletBalanceFils: 10_000_000 }),
@@ -113,7 +113,7 @@ test.each([1, 2])(
       const { id, status: before, publishedAt } = listing;
       await outcome(random.weighted(actions)());
       listing = await read('listings', id);
-      const card = await read('listingCards', id);
+      const card = await readCard(id);
       const after = listing?.status ?? 'deleted';
       const isShown = ['live', 'sold', 'expired'].includes(after);
 

@@ -7,7 +7,7 @@ import { GROUNDS } from '../support/market';
 import { newWorld, outcome, race } from '../support/world';
 
 const world = newWorld();
-const { read, submit, publish, report, server } = world;
+const { read, readCard, submit, publish, report, server } = world;
 let seller, moderator;
 
 beforeEach(async () => {
@@ -25,7 +25,7 @@ test('an edit racing an approval publishes nothing unreviewed', async () => {
           listing: { ...listing, priceAED: 1 },
         }),
   );
-  expect((await read('listingCards', id))?.priceAED).not.toBe(1);
+  expect((await readCard(id))?.priceAED).not.toBe(1);
   expect((await read('listings', id)).queuedAt).not.toBeNull();
   expect(
     await outcome(
@@ -80,10 +80,10 @@ test('a suspended user is refused at once, and is out of search until restored',
   });
   expect(await outcome(submit(seller))).toBe('suspended');
   await world.runTasks();
-  expect(await read('listingCards', id)).toBeUndefined();
+  expect(await readCard(id)).toBeUndefined();
   await moderator.call('setSuspension', { userId: seller.id, grounds: null });
   await world.runTasks();
-  expect(await read('listingCards', id)).toBeDefined();
+  expect(await readCard(id)).toBeDefined();
 });
 
 test('acting on a report removes the listing or request for good', async () => {
@@ -153,7 +153,7 @@ test('identity: rejected, tried again, verified, and the images gone thirty days
   await world.runTasks();
   expect([
     (await read('profiles', seller.id)).verified,
-    (await read('listingCards', listing.id)).ownerVerified,
+    (await readCard(listing.id)).ownerVerified,
   ]).toEqual([true, true]);
 
   const linkAfter = async days => {
@@ -203,8 +203,8 @@ test('a review needs a chat, is given once, and survives a block', async () => {
 
 test('the operator’s reindex rebuilds a card', async () => {
   const { id } = await publish(seller);
-  const card = await read('listingCards', id);
-  await server.doc('listingCards', id).update({ 'index.words': [] });
+  const card = await readCard(id);
+  await server.doc('listingCards', id, 'car').update({ 'index.words': [] });
   await COMMANDS.reindex(server, '');
-  expect(await read('listingCards', id)).toEqual(card);
+  expect(await readCard(id)).toEqual(card);
 });

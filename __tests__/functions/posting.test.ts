@@ -15,7 +15,8 @@ import { CAR, MOBILE } from '../support/market';
 import { newWorld, outcome } from '../support/world';
 
 const world = newWorld();
-const { read, submit, publish, judge, edit, upload, pass, server } = world;
+const { read, readCard, submit, publish, judge, edit, upload, pass, server } =
+  world;
 let seller;
 
 beforeEach(async () => {
@@ -24,12 +25,9 @@ beforeEach(async () => {
 
 test('a listing is searchable only once approved, and its owner is told', async () => {
   const { id, status } = await submit(seller, { priceAED: '٥٥٬٠٠٠' });
-  expect([status, await read('listingCards', id)]).toEqual([
-    'pending',
-    undefined,
-  ]);
+  expect([status, await readCard(id)]).toEqual(['pending', undefined]);
   await judge(id);
-  expect(await read('listingCards', id)).toMatchObject({
+  expect(await readCard(id)).toMatchObject({
     priceAED: 55_000,
     publishedAt: server.now(),
   });
@@ -97,7 +95,7 @@ test('an approved price edit keeps the old price until then, and is no free bump
     shelves: ['live', 'pending'],
   });
   await judge(id);
-  expect(await read('listingCards', id)).toMatchObject({
+  expect(await readCard(id)).toMatchObject({
     priceAED: 50_000,
     publishedAt,
   });
@@ -114,7 +112,7 @@ test('a listing is reminded at 83 days, expires at 90, and can be renewed', asyn
   await codesAfter(1);
   expect(await codesAfter(1)).toEqual(['listingExpiring', 'listingApproved']);
   expect((await codesAfter(6))[0]).toBe('listingExpired');
-  expect(await read('listingCards', id)).toBeUndefined();
+  expect(await readCard(id)).toBeUndefined();
   await seller.call('changeListing', { id, move: 'renew' });
   expect(await read('listings', id)).toMatchObject({
     status: 'live',
@@ -260,7 +258,7 @@ test('popularity is views + 5 × saves over thirty days, never the owner’s or 
   const figures = async () => {
     await refreshPopularity(server);
     const { views, saves } = await read('listings', listingId);
-    return [views, saves, (await read('listingCards', listingId)).popularity];
+    return [views, saves, (await readCard(listingId)).popularity];
   };
   for (const viewer of [seller, buyer, buyer]) {
     await viewer.call('recordView', { listingId, installId: randomUUID() });

@@ -68,7 +68,7 @@ test('a replayed top-up and two taps on VIP are one charge, one boost and 51 AED
     await outcome(boost('vip')),
   ]).toEqual(['succeeded', 'succeeded', 'checkout-changed']);
   expect([charges(), await balance()]).toEqual([[30_000], 5100]);
-  expect(await world.read('listingCards', listing.id)).toMatchObject({
+  expect(await world.readCard(listing.id)).toMatchObject({
     boostTier: 'vip',
     rankWeight: 3,
     boostUntil: server.now() + 30 * DAY,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   collection,
+  collectionGroup,
   getDocsFromServer,
   serverTimestamp,
   setDoc,
@@ -199,9 +200,12 @@ test('a user has twenty saved searches and no more', async () => {
 });
 
 test('the catalogue cannot be downloaded in one query', async () => {
-  expect(
-    await attempt(getDocsFromServer(collection(asBuyer.db, 'listingCards'))),
-  ).toBe('not-allowed');
+  for (const cards of [
+    collection(asBuyer.db, 'categories/car/listingCards'),
+    collectionGroup(asBuyer.db, 'listingCards'),
+  ]) {
+    expect(await attempt(getDocsFromServer(cards))).toBe('not-allowed');
+  }
 });
 
 test('nothing that a guest can read holds a phone, an e-mail or a balance', async () => {
@@ -218,7 +222,11 @@ test('nothing that a guest can read holds a phone, an e-mail or a balance', asyn
   await world.request(seller, 'Nissan Patrol');
   const guest = clientOf(world.projectId);
 
-  const readable = [];
+  const readable = await readAll(
+    sourceOf(guest),
+    QUERIES.sellerCards(seller.id),
+  );
+  expect(readable).not.toEqual([]);
   for (const each of await world.server.db.listCollections()) {
     readable.push(
       ...(await Promise.all(

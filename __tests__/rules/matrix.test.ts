@@ -56,23 +56,23 @@ test.each(CASES.map(entry => [`${entry.name} ${entry.note ?? ''}`, entry]))(
     const {
       name,
       id = 'one',
-      conversationId,
+      parentId,
       filter,
       change = { note: 'changed' },
     } = entry;
     const data = { id, ...entry.data };
     const stored = world.server.db
-      .collection(collectionPath(name, conversationId))
+      .collection(collectionPath(name, parentId))
       .doc(id);
     const restore = () => stored.set(stamped(data, new Date()));
-    const ref = client => refOf(client, name, id, conversationId);
+    const ref = client => refOf(client, name, id, parentId);
     const operations = {
       get: client => getDocFromServer(ref(client)),
       list: client =>
         sourceOf(client).read(
           {
             collection: name,
-            conversationId,
+            parentId,
             where: filter ? [filter] : [],
             orderBy: [],
           },

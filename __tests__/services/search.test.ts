@@ -8,6 +8,8 @@ import {
   STANDARD_PACKAGES,
 } from '../../domain/boost/boost';
 import { nextTurn, SHOWCASES } from '../../domain/boost/showcase';
+import { QUERIES } from '../../domain/data/queries';
+import { scan } from '../../domain/data/scan';
 import { priceGuide } from '../../domain/guide/priceGuide';
 import { applyMove } from '../../domain/listing/lifecycle';
 import { comparablePrice } from '../../domain/listing/listing';
@@ -128,6 +130,34 @@ test.each(SORTS)(
       seen.exactCounts += Number(tally !== null);
     }
     expect(Math.min(...Object.values(seen))).toBeGreaterThan(3);
+  },
+);
+
+test.each([
+  ['app', source],
+  ['server', world.server.source],
+])(
+  'the %s pages through a seller’s cards of every category, newest first',
+  async (_, from) => {
+    const own = listings.filter(({ ownerId }) => ownerId === 'a');
+    const found = [];
+    let after = null;
+    do {
+      const page = await scan(from, QUERIES.sellerCards('a'), {
+        after,
+        size: 7,
+      });
+      found.push(...page.items);
+      after = JSON.parse(JSON.stringify(page.next));
+    } while (after);
+
+    expect(new Set(found.map(({ category }) => category)).size).toBe(3);
+    expect(found.map(({ id }) => id).sort()).toEqual(
+      own.map(({ id }) => id).sort(),
+    );
+    expect(found.map(({ publishedAt }) => publishedAt)).toEqual(
+      own.map(({ publishedAt }) => publishedAt).sort((a, b) => b - a),
+    );
   },
 );
 

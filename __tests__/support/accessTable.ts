@@ -44,7 +44,13 @@ export const CASES = [
   { name: 'profiles', id: 'owner', get: ROLES },
   { name: 'settings', get: ROLES },
   { name: 'boostPackages', get: ROLES, list: ROLES },
-  { name: 'listingCards', ...owned('ownerId'), get: ROLES, list: ROLES },
+  {
+    name: 'listingCards',
+    parentId: 'car',
+    ...owned('ownerId'),
+    get: ROLES,
+    list: ROLES,
+  },
   { name: 'reviews', ...owned('authorId'), get: ROLES, list: ROLES },
   ...['live', 'sold', 'expired'].map(status => ({
     name: 'listings',
@@ -139,7 +145,7 @@ export const CASES = [
   },
   {
     name: 'messages',
-    conversationId: 'car_owner',
+    parentId: 'car_owner',
     data: {
       conversationId: 'car_owner',
       senderId: 'owner',

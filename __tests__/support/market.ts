@@ -5,6 +5,7 @@ import { drawPicture, picturesFor } from '../../dev/pictures';
 import { joinIds } from '../../domain/data/documents';
 import { QUERIES } from '../../domain/data/queries';
 import { readAll } from '../../domain/data/scan';
+import { CATEGORIES } from '../../domain/listing/category';
 import { requestFor, withTitleUnderstood } from '../../domain/requests/compose';
 import { emptySearch } from '../../domain/search/search';
 import { IDENTITY_PARTS } from '../../domain/trust/identity';
@@ -50,7 +51,8 @@ export const newPhone = () =>
 
 /** Sets up people and listings through the server's own calls. */
 export const marketOn = server => {
-  const read = async (name, id) => (await server.doc(name, id).get()).data();
+  const read = async (name, id, parentId?) =>
+    (await server.doc(name, id, parentId).get()).data();
 
   const member = async (details = {}) => {
     const id = randomUUID();
@@ -124,6 +126,13 @@ export const marketOn = server => {
   return {
     server,
     read,
+    /** A listing's search card, in whichever category it is. */
+    readCard: async id =>
+      (
+        await Promise.all(
+          CATEGORIES.map(category => read('listingCards', id, category)),
+        )
+      ).find(Boolean),
     member,
     moderator,
     upload,

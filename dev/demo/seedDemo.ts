@@ -85,7 +85,7 @@ const seedInterest = async (
     server.db.batch(),
   ];
   for (const {
-    listing: { id },
+    listing: { id, category },
   } of market.slice(1, DEMO_SIZE)) {
     const kinds = Array.from({ length: random.integer(5, 300) }, () =>
       random.chance(0.06) ? 'saves' : 'views',
@@ -103,7 +103,7 @@ const seedInterest = async (
       popularity,
       ...pick(interest, ['views', 'saves']),
     });
-    batch.update(server.doc('listingCards', id), { popularity });
+    batch.update(server.doc('listingCards', id, category), { popularity });
   }
   await batch.commit();
 };

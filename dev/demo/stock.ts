@@ -15,6 +15,7 @@ import type { MediaItem } from '../../domain/media/media';
 import { indexedCardOf } from '../../domain/search/index/card';
 import type { Millis } from '../../domain/time';
 import type { Server } from '../../functions/src/core/server';
+import { cardDoc } from '../../functions/src/listings/store';
 import { picturesFor } from '../pictures';
 import { drawnItem } from '../providers/drawnMedia';
 
@@ -87,10 +88,7 @@ export const stock = async (
         batch.set(server.doc('listingRevisions', listing.id), revision);
       }
       if (isOnMarket(listing)) {
-        batch.set(
-          server.doc('listingCards', listing.id),
-          indexedCardOf(listing),
-        );
+        batch.set(cardDoc(server, listing), indexedCardOf(listing));
       }
     }
     return batch.commit();

@@ -103,12 +103,16 @@ export const fromStored = <Name extends CollectionName>(
     : data) as unknown as Documents[Name];
 };
 
-/** Messages live under their conversation, and every other collection at the root. */
+/** Messages live under their chat, cards under their category, and the rest at the root. */
+const PARENTS: Partial<Record<CollectionName, string>> = {
+  messages: 'conversations',
+  listingCards: 'categories',
+};
+
 export const collectionPath = (
   name: CollectionName,
-  conversationId?: string,
-): string =>
-  conversationId ? `conversations/${conversationId}/${name}` : name;
+  parentId?: string,
+): string => (parentId ? `${PARENTS[name]}/${parentId}/${name}` : name);
 
 /** The id of a document that exists once for a pair, such as a user and a listing. */
 export const joinIds = (...ids: (string | number)[]): string => ids.join('_');

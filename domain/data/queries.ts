@@ -9,7 +9,7 @@ const select = <Name extends CollectionName>(
   collection: Name,
   where: Filter[],
   order?: Order,
-  rest?: Pick<Query, 'from' | 'to' | 'conversationId'>,
+  rest?: Pick<Query, 'from' | 'to' | 'parentId' | 'group'>,
 ): Query<Name> => ({
   collection,
   where,
@@ -36,19 +36,22 @@ const due = <Name extends CollectionName>(
   now?: Millis,
 ): Query<Name> => select(collection, [], [path, 'asc'], { from: 0, to: now });
 
+const cardsIn = (category: Category, filter: Filter): Query<'listingCards'> =>
+  select('listingCards', [filter], undefined, { parentId: category });
+
 const NEWEST: Order = ['createdAt', 'desc'];
 
 /** Every query of the app and the functions, apart from the two searches' plans. */
 export const QUERIES = {
   boostedCards: (category: Category, tiers: PaidTier[]) =>
-    select('listingCards', [
-      is('category', category),
-      ['boostTier', 'in', tiers],
-    ]),
+    cardsIn(category, ['boostTier', 'in', tiers]),
   sellerCards: (ownerId: string) =>
-    select('listingCards', [is('ownerId', ownerId)], ['publishedAt', 'desc']),
-  twinCards: (keys: string[]) =>
-    select('listingCards', [hasAny('index.twins', keys)]),
+    select('listingCards', [is('ownerId', ownerId)], ['publishedAt', 'desc'], {
+      group: true,
+    }),
+  twinCards: (category: Category, keys: string[]) =>
+    cardsIn(category, hasAny('index.twins', keys)),
+  cardsAtRoot: () => select('listingCards', []),
   boostPackages: () => select('boostPackages', []),
 
   shelf: (ownerId: string, shelf: Shelf) =>
@@ -100,7 +103,7 @@ export const QUERIES = {
       ['lastMessageAt', 'desc'],
     ),
   messages: (conversationId: string) =>
-    select('messages', [], ['sentAt', 'desc'], { conversationId }),
+    select('messages', [], ['sentAt', 'desc'], { parentId: conversationId }),
   offersOf: (userId: string) => select('offers', [has('parties', userId)]),
   blocksBy: (blockerId: string) =>
     select('blocks', [is('blockerId', blockerId)]),

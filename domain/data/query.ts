@@ -19,7 +19,10 @@ export type Order = [path: string, direction: 'asc' | 'desc'];
  */
 export interface Query<Name extends CollectionName = CollectionName> {
   collection: Name;
-  conversationId?: string;
+  /** The chat whose messages, or the category whose cards, it reads. */
+  parentId?: string;
+  /** Reads the collection under every parent at once. */
+  group?: true;
   where: Filter[];
   orderBy: Order[];
   /** Inclusive bounds on the first sort field, in the order of the sort. */
@@ -35,6 +38,12 @@ export const totalOrder = ({ orderBy }: Query): Order[] => [
 
 /** A document's values in the total order. It survives being stored as JSON. */
 export type Cursor = unknown[];
+
+/** How a cursor names its document. In a group, only the whole path is distinct. */
+export const cursorName = (
+  { group }: Query,
+  ref: { id: string; path: string },
+): string => (group ? ref.path : ref.id);
 
 export interface Row<Item> {
   item: Item;

@@ -95,7 +95,6 @@ export const planSearch = (
   const [term, ...otherTerms] = termChoices(search);
 
   const wanted: Filter[] = [
-    ['category', '==', search.category],
     ...entriesOf(search.choices)
       .filter(
         ([key]) =>
@@ -121,6 +120,7 @@ export const planSearch = (
   return {
     query: {
       collection: 'listingCards',
+      parentId: search.category,
       where,
       orderBy: SORT_ORDERS[sort],
       from,

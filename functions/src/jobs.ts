@@ -1,6 +1,7 @@
 import type { Server } from './core/server';
 import { expireBoosts, expireListings } from './listings/expiry';
 import { refreshPopularity } from './listings/interest';
+import { moveCards } from './listings/moveCards';
 import { sweepMedia } from './media/media';
 import { retryTasks } from './tasks';
 import { reconcilePayments } from './wallet/cardPayment';
@@ -8,6 +9,7 @@ import { reconcilePayments } from './wallet/cardPayment';
 /** Each reads only what is due, so a run that is cut short is finished by the next. */
 export const JOBS = {
   expireBoosts: { schedule: 'every 5 minutes', run: expireBoosts },
+  moveCards: { schedule: 'every 5 minutes', run: moveCards },
   reconcilePayments: { schedule: 'every 1 minutes', run: reconcilePayments },
   refreshPopularity: { schedule: 'every 15 minutes', run: refreshPopularity },
   expireListings: { schedule: 'every 60 minutes', run: expireListings },

@@ -27,7 +27,7 @@ export interface IndexField {
 
 interface Index {
   collectionGroup: string;
-  queryScope: 'COLLECTION';
+  queryScope: 'COLLECTION' | 'COLLECTION_GROUP';
   fields: IndexField[];
 }
 
@@ -60,19 +60,22 @@ const searchQueries = (sort: Sort): Query[] => {
   const steps = CATEGORIES.flatMap(stepsOf).filter(
     ({ key }) => key !== 'priceAED' || !sortsByPrice(sort),
   );
-  // A seller's own cards are listed newest first, and a blocked one's counted by price.
+  // A seller's fitting cards are listed newest first, and a blocked one's counted by price.
   const owner = sort === 'newest' || sort === 'priceAsc' ? ['ownerId'] : [];
   const paths = [
-    'category',
     ...owner,
     ...choices.map(({ key }) => choicePath(key)),
     ...steps.map(({ slot }) => stepPath(slot)),
   ];
-  return mergeable(
-    'listingCards',
-    [...paths.map(equality), ...TERM_KINDS.map(termsPath).map(membership)],
-    SORT_ORDERS[sort],
-  );
+  const orderBy = SORT_ORDERS[sort];
+  return [
+    { collection: 'listingCards', where: [], orderBy },
+    ...mergeable(
+      'listingCards',
+      [...paths.map(equality), ...TERM_KINDS.map(termsPath).map(membership)],
+      orderBy,
+    ),
+  ];
 };
 
 const requestQueries = (orderBy: Order[]): Query[] =>
@@ -86,7 +89,7 @@ const requestQueries = (orderBy: Order[]): Query[] =>
 export const namedQueries = (): Query[] =>
   Object.values(QUERIES).map(build => (build as () => Query)());
 
-const indexesFor = ({ collection, where, orderBy }: Query): Index[] => {
+const indexesFor = ({ collection, group, where, orderBy }: Query): Index[] => {
   const filters = where.map(([fieldPath, operator]): IndexField =>
     operator.startsWith('array')
       ? { fieldPath, arrayConfig: 'CONTAINS' }
@@ -100,7 +103,7 @@ const indexesFor = ({ collection, where, orderBy }: Query): Index[] => {
     sorts.length > 0 ? [[...filters, ...sorts]] : filters.map(field => [field]);
   return lists.map(fields => ({
     collectionGroup: collection,
-    queryScope: 'COLLECTION',
+    queryScope: group ? 'COLLECTION_GROUP' : 'COLLECTION',
     fields,
   }));
 };

@@ -69,7 +69,11 @@ export const memorySource = (items: readonly Stored[]): MemorySource => {
 
   const select = (query: Query, after: Cursor | null): Row<Stored>[] => {
     const order = totalOrder(query);
-    const [smallest = items, ...others] = query.where
+    const parent: Filter[] =
+      query.collection === 'listingCards' && !query.group
+        ? [['category', '==', query.parentId]]
+        : [];
+    const [smallest = items, ...others] = [...parent, ...query.where]
       .map(indexFor)
       .sort((a, b) => a.size - b.size);
     return [...smallest]

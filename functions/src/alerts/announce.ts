@@ -1,7 +1,12 @@
 import { chunks } from '../../../domain/collections';
 import { QUERIES } from '../../../domain/data/queries';
 import { ANY_OF_LIMIT } from '../../../domain/data/query';
-import type { ListingCard } from '../../../domain/listing/listing';
+import {
+  cardOf,
+  comparablePrice,
+  isOnMarket,
+  type ListingCard,
+} from '../../../domain/listing/listing';
 import type { Notice } from '../../../domain/notifications/notification';
 import { fitsRequest } from '../../../domain/requests/browse';
 import { matches } from '../../../domain/search/matches';
@@ -15,6 +20,14 @@ import { prepareCollapsed } from '../notifications/notify';
 
 /** A listing is announced again after each approved edit, but not to the same people. */
 const REMEMBERED_DAYS = 365;
+
+const liveCard = async (
+  server: Server,
+  listingId: string,
+): Promise<ListingCard | null> => {
+  const listing = (await server.doc('listings', listingId).get()).data();
+  return listing && isOnMarket(listing) ? cardOf(listing) : null;
+};
 
 const alertOnce = async (
   server: Server,
@@ -45,14 +58,14 @@ export const announceListing = async (
   server: Server,
   listingId: string,
 ): Promise<void> => {
-  const card = (await server.doc('listingCards', listingId).get()).data();
+  const card = await liveCard(server, listingId);
   if (!card) {
     return;
   }
   for (const buckets of chunks(bucketsOf(card), ANY_OF_LIMIT)) {
     await forEach(
       server,
-      QUERIES.searchesWatching(buckets, card.sortPrice),
+      QUERIES.searchesWatching(buckets, comparablePrice(card)),
       async ({ id, userId, search }) => {
         if (matches(decodeSearch(search), card)) {
           await alertOnce(server, card, search, {
@@ -66,7 +79,7 @@ export const announceListing = async (
     );
     await forEach(
       server,
-      QUERIES.requestsWatching(buckets, card.sortPrice),
+      QUERIES.requestsWatching(buckets, comparablePrice(card)),
       async request => {
         if (fitsRequest(request, card)) {
           const { id, ownerId, title } = request;
@@ -87,7 +100,7 @@ export const announcePriceDrop = async (
   listingId: string,
   priceAED: number,
 ): Promise<void> => {
-  const card = (await server.doc('listingCards', listingId).get()).data();
+  const card = await liveCard(server, listingId);
   if (card?.priceAED === priceAED) {
     await forEach(server, QUERIES.saversOf(listingId), ({ userId }) =>
       alertOnce(server, card, priceAED, {

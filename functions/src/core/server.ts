@@ -31,7 +31,7 @@ export interface Server {
   doc<Name extends CollectionName>(
     name: Name,
     id?: string,
-    conversationId?: string,
+    parentId?: string,
   ): DocumentReference<Documents[Name]>;
 }
 
@@ -47,8 +47,8 @@ export const createServer = (
     source: sourceOf(db),
     providers,
     now,
-    doc: (name, id, conversationId) => {
-      const collection = collectionOf(db, name, conversationId);
+    doc: (name, id, parentId) => {
+      const collection = collectionOf(db, name, parentId);
       return id === undefined ? collection.doc() : collection.doc(id);
     },
   };

@@ -2,6 +2,7 @@ import {
   type CollectionReference,
   type DocumentData,
   type Firestore,
+  type FirestoreDataConverter,
   type Query as FirestoreQuery,
   Timestamp,
   type Transaction,
@@ -16,38 +17,44 @@ import {
 import {
   COUNT_LIMIT,
   type Cursor,
+  cursorName,
   type Query,
   type Source,
   totalOrder,
 } from '../../../domain/data/query';
 
+const converterOf = <Name extends CollectionName>(
+  name: Name,
+): FirestoreDataConverter<Documents[Name]> => {
+  const stamped = TIMESTAMP_FIELDS[name];
+  return {
+    toFirestore: (data: DocumentData) =>
+      stamped
+        ? { ...data, [stamped]: Timestamp.fromMillis(data[stamped]) }
+        : data,
+    fromFirestore: snapshot => fromStored(name, snapshot.data()),
+  };
+};
+
 export const collectionOf = <Name extends CollectionName>(
   db: Firestore,
   name: Name,
-  conversationId?: string,
-): CollectionReference<Documents[Name]> => {
-  const stamped = TIMESTAMP_FIELDS[name];
-  return db
-    .collection(collectionPath(name, conversationId))
-    .withConverter<Documents[Name]>({
-      toFirestore: (data: DocumentData) =>
-        stamped
-          ? { ...data, [stamped]: Timestamp.fromMillis(data[stamped]) }
-          : data,
-      fromFirestore: snapshot => fromStored(name, snapshot.data()),
-    });
-};
+  parentId?: string,
+): CollectionReference<Documents[Name]> =>
+  db
+    .collection(collectionPath(name, parentId))
+    .withConverter(converterOf(name));
 
 const compile = <Name extends CollectionName>(
   db: Firestore,
   query: Query<Name>,
   after: Cursor | null,
 ): FirestoreQuery<Documents[Name]> => {
-  let compiled: FirestoreQuery<Documents[Name]> = collectionOf(
-    db,
-    query.collection,
-    query.conversationId,
-  );
+  let compiled: FirestoreQuery<Documents[Name]> = query.group
+    ? db
+        .collectionGroup(query.collection)
+        .withConverter(converterOf(query.collection))
+    : collectionOf(db, query.collection, query.parentId);
   for (const filter of query.where) {
     compiled = compiled.where(...filter);
   }
@@ -68,7 +75,10 @@ export const sourceOf = (db: Firestore, tx?: Transaction): Source => ({
     const { docs } = await (tx ? tx.get(compiled) : compiled.get());
     return docs.map(doc => ({
       item: doc.data(),
-      cursor: [...query.orderBy.map(([path]) => doc.get(path)), doc.id],
+      cursor: [
+        ...query.orderBy.map(([path]) => doc.get(path)),
+        cursorName(query, doc.ref),
+      ],
     }));
   },
   count: async query =>

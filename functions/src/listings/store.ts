@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { ensure } from '../../../domain/calls/errors';
 import {
   applyMove,
@@ -11,8 +12,16 @@ import {
   type Listing,
 } from '../../../domain/listing/listing';
 import type { MediaRecord } from '../../../domain/media/media';
-import { indexedCardOf } from '../../../domain/search/index/card';
-import type { Work } from '../core/server';
+import {
+  type IndexedCard,
+  indexedCardOf,
+} from '../../../domain/search/index/card';
+import type { Server, Work } from '../core/server';
+
+export const cardDoc = (
+  server: Server,
+  { id, category }: Pick<Listing, 'id' | 'category'>,
+): DocumentReference<IndexedCard> => server.doc('listingCards', id, category);
 
 export const findListing = async (
   work: Work,
@@ -107,9 +116,9 @@ export const storeListing = (
     tx.delete(work.doc('listingRevisions', id));
   }
   if (after && isOnMarket(after.listing)) {
-    tx.set(work.doc('listingCards', id), indexedCardOf(after.listing));
+    tx.set(cardDoc(work, after.listing), indexedCardOf(after.listing));
   } else if (before && isOnMarket(before.listing)) {
-    tx.delete(work.doc('listingCards', id));
+    tx.delete(cardDoc(work, before.listing));
   }
   storeMediaUses(work, mediaUses(before), mediaUses(after));
 };

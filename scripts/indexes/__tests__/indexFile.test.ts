@@ -20,19 +20,19 @@ const signature = ({ fieldPath, order, arrayConfig }) =>
 /** Every index as a list of fields, single-field ones included. */
 const listed = file => [
   ...file.indexes.map(index => ({
-    collection: index.collectionGroup,
+    collection: `${index.queryScope} ${index.collectionGroup}`,
     fields: index.fields.map(signature),
   })),
   ...file.fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
     indexes.map(kind => ({
-      collection: collectionGroup,
+      collection: `${kind.queryScope} ${collectionGroup}`,
       fields: [signature({ fieldPath, ...kind })],
     })),
   ),
 ];
 
-const shapeOf = ({ collection, where, orderBy }) => ({
-  collection,
+const shapeOf = ({ collection, group, where, orderBy }) => ({
+  collection: `${group ? 'COLLECTION_GROUP' : 'COLLECTION'} ${collection}`,
   filters: where.map(
     ([path, operator]) =>
       `${path} ${operator.startsWith('array') ? 'CONTAINS' : 'ASCENDING'}`,
@@ -43,7 +43,7 @@ const shapeOf = ({ collection, where, orderBy }) => ({
   ),
 });
 
-/** Firestore's rule: indexes that end in the sort are merged, and must cover each filter. */
+/** Firestore's rule: indexes of the scope that end in the sort are merged, and must cover each filter. */
 const isServed = ({ collection, filters, sorts }, indexes) => {
   const prefixes = indexes
     .filter(

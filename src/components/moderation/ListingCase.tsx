@@ -33,10 +33,10 @@ import { type CaseProps, VerdictCard } from './VerdictCard';
 const Hints: FC<{ advert: Listing | ListingRevision }> = ({ advert }) => {
   const { source } = useEnvironment();
   const { t } = useWording();
-  const keys = twinKeys(advert);
+  const query = QUERIES.twinCards(advert.category, twinKeys(advert));
   const twins = useQuery({
-    queryKey: ['moderation', 'twins', keys],
-    queryFn: () => readFirst(source, QUERIES.twinCards(keys), 6),
+    queryKey: ['moderation', 'twins', query],
+    queryFn: () => readFirst(source, query, 6),
   }).data;
   const guide = usePriceGuide(advert);
   const hints = hintsFor(advert, twins ?? []);

@@ -1,5 +1,6 @@
 import {
   collection,
+  collectionGroup,
   doc,
   type DocumentReference,
   endAt,
@@ -21,6 +22,7 @@ import {
 } from '../../../domain/data/documents';
 import {
   type Cursor,
+  cursorName,
   type Query,
   type Row,
   totalOrder,
@@ -31,17 +33,15 @@ import type { Backend } from '../backend';
 const asSegment = (id: string): string =>
   id.replace(/[^\w-]|^__/g, '-').slice(0, 200) || '-';
 
+const pathOf = (name: CollectionName, parentId?: string): string =>
+  collectionPath(name, parentId && asSegment(parentId));
+
 export const refOf = (
   { db }: Backend,
   name: CollectionName,
   id: string,
-  conversationId?: string,
-): DocumentReference =>
-  doc(
-    db,
-    collectionPath(name, conversationId && asSegment(conversationId)),
-    asSegment(id),
-  );
+  parentId?: string,
+): DocumentReference => doc(db, pathOf(name, parentId), asSegment(id));
 
 const toCursorValue = (value: unknown): unknown =>
   value instanceof Timestamp ? [value.seconds, value.nanoseconds] : value;
@@ -57,13 +57,9 @@ export const compile = (
 ): FirestoreQuery => {
   const start = query.from === undefined ? [] : [startAt(query.from)];
   return firestoreQuery(
-    collection(
-      db,
-      collectionPath(
-        query.collection,
-        query.conversationId && asSegment(query.conversationId),
-      ),
-    ),
+    query.group
+      ? collectionGroup(db, query.collection)
+      : collection(db, pathOf(query.collection, query.parentId)),
     ...query.where.map(filter => where(...filter)),
     ...totalOrder(query).map(order => orderBy(...order)),
     ...(after ? [startAfter(...after.map(fromCursorValue))] : start),
@@ -83,6 +79,6 @@ export const rowsOf = <Name extends CollectionName>(
     ),
     cursor: [
       ...query.orderBy.map(([path]) => toCursorValue(row.get(path))),
-      row.id,
+      cursorName(query, row.ref),
     ],
   }));
