@@ -1,17 +1,14 @@
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import {
-  connectFirestoreEmulator,
-  getFirestore,
-  setLogLevel,
-} from 'firebase/firestore';
+import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
 import { HOST, PORTS } from '../../dev/addresses';
+import { openFirestore } from '../../src/services/firestore/open';
 
 // Tests provoke refusals on purpose.
 setLogLevel('silent');
 
 /** The app's side of a project, under its rules, as a guest or as the given user. */
 export const clientOf = (projectId, userId?, port = PORTS.firestore) => {
-  const db = getFirestore(initializeApp({ projectId }, crypto.randomUUID()));
+  const db = openFirestore(initializeApp({ projectId }, crypto.randomUUID()));
   connectFirestoreEmulator(db, HOST, port, {
     mockUserToken: userId && { sub: userId },
   });

@@ -4,11 +4,11 @@ import {
   initializeAuth,
   signInWithCustomToken,
 } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { createRoot } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../../App';
+import { openFirestore } from '../../src/services/firestore/open';
 import { APP_SETTINGS, FIREBASE_OPTIONS, REGION } from '../addresses';
 import { onEmulators } from '../onEmulators';
 import { browserDevice } from './device';
@@ -17,7 +17,7 @@ import { preparePage } from './page';
 const app = initializeApp(FIREBASE_OPTIONS);
 const backend = onEmulators({
   auth: initializeAuth(app, { persistence: browserLocalPersistence }),
-  db: getFirestore(app),
+  db: openFirestore(app),
   functions: getFunctions(app, REGION),
 });
 const device = browserDevice(backend);

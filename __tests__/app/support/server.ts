@@ -40,7 +40,9 @@ jest.mock('firebase/auth', () => ({
   },
 }));
 jest.mock('firebase/firestore', () => ({
-  getFirestore: jest.fn(),
+  initializeFirestore: jest.fn(),
+  memoryLocalCache: jest.fn(),
+  memoryEagerGarbageCollector: jest.fn(),
   connectFirestoreEmulator: jest.fn(),
   enableNetwork: jest.fn(),
   disableNetwork: jest.fn(),
