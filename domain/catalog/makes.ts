@@ -3,7 +3,7 @@ import type { Row } from './row';
 export const MAKES: readonly Row[] = [
   'Toyota|تويوتا',
   'Nissan|نيسان',
-  'Mercedes-Benz|مرسيدس بنز|Mercedes|Benz|Merc|Mercedes-AMG|مرسيدس|بنز',
+  'Mercedes-Benz|مرسيدس بنز|Mercedes|Benz|Merc|Mercedes-AMG|مرسيدس|بنز|مرسيدس AMG',
   'BMW|بي إم دبليو|بي ام|بمو',
   'Lexus|لكزس|لكسس|جيب لكزس',
   'Land Rover|لاند روفر|Range Rover?',

@@ -25,6 +25,8 @@ export const AMERICAN_MODELS: RowsByParent = {
     'Escort?|إسكورت',
     'Crown Victoria|كراون فيكتوريا',
     'GT',
+    'Mustang Mach-E|موستانج ماك إي|Mach-E',
+    'Maverick|مافريك',
   ],
   jeep: [
     'Wrangler|رانجلر|Wrangler Unlimited|Rubicon|روبيكون',
@@ -106,6 +108,7 @@ export const AMERICAN_MODELS: RowsByParent = {
     'XTS',
     'Optiq',
     'Fleetwood',
+    'Vistiq',
   ],
   lincoln: [
     'Navigator?|نافيجيتور',

@@ -50,6 +50,11 @@ export const EUROPEAN_MODELS: RowsByParent = {
     'FF',
     '360',
     'F355||355',
+    'F80',
+    'Amalfi?|أمالفي?',
+    'Testarossa|تيستاروسا|849',
+    'LaFerrari|لافيراري',
+    'Daytona SP3||SP3',
   ],
   lamborghini: [
     'Urus|أوروس',
@@ -78,6 +83,7 @@ export const EUROPEAN_MODELS: RowsByParent = {
     'GranTurismo|جران توريزمو',
     'GranCabrio|جران كابريو',
     'MC20',
+    'MCPura',
   ],
   renault: [
     'Duster|داستر',
@@ -125,6 +131,8 @@ export const EUROPEAN_MODELS: RowsByParent = {
     'C40',
     'EX30',
     'EX90',
+    'EX40',
+    'ES90',
   ],
   'aston-martin': [
     'Vantage?|فانتاج',
@@ -135,6 +143,8 @@ export const EUROPEAN_MODELS: RowsByParent = {
     'DBS',
     'Vanquish|فانكويش',
     'Rapide?|رابيد',
+    'Valhalla|فالهالا',
+    'Valkyrie|فالكيري',
   ],
   mclaren: [
     '720S',
@@ -179,7 +189,7 @@ export const EUROPEAN_MODELS: RowsByParent = {
   cupra: ['Formentor|فورمنتور', 'Leon?|ليون?', 'Terramar|تيرامار'],
   seat: ['Ibiza?|إيبيزا', 'Leon?|ليون?', 'Ateca|أتيكا'],
   ineos: ['Grenadier|جرينادير'],
-  polestar: ['2', '3', '4'],
+  polestar: ['2', '3', '4', '5'],
   bugatti: ['Chiron|شيرون', 'Veyron|فيرون'],
   morgan: ['Aero 8', 'Plus 8?'],
 };

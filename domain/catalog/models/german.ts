@@ -72,6 +72,7 @@ export const GERMAN_MODELS: RowsByParent = {
     'i5',
     'i7',
     'i8',
+    'iX2',
   ],
   porsche: [
     'Cayenne|كايين|كاين',
@@ -81,6 +82,7 @@ export const GERMAN_MODELS: RowsByParent = {
     'Taycan|تايكان',
     'Cayman|كايمان|718 Cayman|718',
     'Boxster|بوكستر|718 Boxster|718 Spyder|718',
+    '918',
   ],
   audi: [
     'Q7||SQ7',
@@ -132,6 +134,14 @@ export const GERMAN_MODELS: RowsByParent = {
     'Eos|إيوس',
     'Caddy?|كادي',
     'Transporter?|ترانسبورتر|Multivan',
+    'Tayron|تايرون',
+    'T-Cross|تي كروس',
+    'Taos|تاوس',
+    'Tharu',
+    'Lavida|لافيدا',
+    'Bora?|بورا?',
+    'ID.5',
+    'ID. Buzz',
   ],
   mini: [
     'Cooper|كوبر',

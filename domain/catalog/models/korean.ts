@@ -25,6 +25,11 @@ export const KOREAN_MODELS: RowsByParent = {
     'Genesis?|جينيسيس?',
     'Veracruz|فيراكروز',
     'Centennial?||Equus',
+    'Ioniq 9|أيونيك 9',
+    'Custin|كوستين',
+    'Mufasa|موفاسا',
+    'H-100||Porter?',
+    'County?|كاونتي',
   ],
   kia: [
     'Sportage|سبورتاج',
@@ -53,6 +58,9 @@ export const KOREAN_MODELS: RowsByParent = {
     'EV6',
     'EV9',
     'K900||Quoris',
+    'EV3',
+    'KX1',
+    'Bongo|بونجو|K2700|K4000',
   ],
   genesis: ['G80', 'G70', 'G90', 'GV80', 'GV70', 'GV60'],
   kgm: [
