@@ -131,6 +131,26 @@ test('typed text becomes the same chips and results in both languages', async ({
   await expect(phone.text('Use at most 200 characters.')).toBeVisible();
 });
 
+test('a title is found in the other language, and its chips read in the reader’s', async ({
+  open,
+}) => {
+  const [tag, seller] = [newTag(), await market.member()];
+  for (const title of [
+    'Limited, accident free',
+    'ليمتد بدون حوادث',
+    'Limited',
+  ]) {
+    await market.publish(seller, { title: `${title} ${tag}` });
+  }
+  const phone = await open(`/search?q=limited no accidents ${tag}`, {
+    lang: 'ar',
+  });
+  await expect(phone.byId('listing-card')).toHaveCount(2);
+  await expect(phone.button(/ليمتد/)).toBeVisible();
+  await phone.tap(/«.?بدون حوادث.?»/);
+  await expect(phone.byId('listing-card')).toHaveCount(3);
+});
+
 test('empty, emoji, over-long, contradictory and broken links give a sensible screen', async ({
   open,
 }) => {

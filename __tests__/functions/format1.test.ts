@@ -1,6 +1,9 @@
 import { QUERIES } from '../../domain/data/queries';
+import { readRequests } from '../../domain/requests/browse';
+import { withoutIndex } from '../../domain/search/index/card';
 import { firstCursor, readResults } from '../../domain/search/page';
 import { searchForText } from '../../domain/search/refine';
+import { parseQuery } from '../../domain/search/text/parseQuery';
 import { JOBS } from '../../functions/src/jobs';
 import { sourceOf } from '../../src/services/firestore/read';
 import { clientOf, closeClients } from '../support/client';
@@ -11,7 +14,7 @@ import format1 from './format1.json';
 const IDS = ['demo-car', 'demo-home', 'demo-number'];
 let world, seller;
 
-const migrate = () => JOBS.moveCards.run(world.server);
+const migrate = () => JOBS.migrate.run(world.server);
 const cardIds = async () =>
   (await world.all(QUERIES.sellerCards('seller'))).map(({ id }) => id).sort();
 
@@ -30,7 +33,9 @@ test('every card moves whole, and its listing stays as it was', async () => {
   await migrate();
 
   for (const id of IDS) {
-    expect(await world.readCard(id)).toEqual(format1[`listingCards/${id}`]);
+    expect(withoutIndex(await world.readCard(id))).toEqual(
+      withoutIndex(format1[`listingCards/${id}`]),
+    );
     expect(await world.read('listings', id)).toEqual(format1[`listings/${id}`]);
   }
   expect(await cardIds()).toEqual(IDS);
@@ -62,6 +67,33 @@ test('a listing that was sold or deleted before its card moved stays out of sear
   await migrate();
 
   expect(await cardIds()).toEqual(['demo-number']);
+});
+
+test('a request is found by its words in either language, and is otherwise as it was', async () => {
+  const [, stored] = Object.entries(format1).find(([path]) =>
+    path.startsWith('requests/'),
+  );
+  await migrate();
+
+  for (const text of ['إطلالة بحرية', 'بلكونة', 'sea view balcony']) {
+    const { items } = await readRequests(
+      world.server.source,
+      { criteria: parseQuery(text), sort: 'newest', hiddenOwners: [] },
+      null,
+    );
+    expect(items).toEqual([{ ...stored, topics: expect.any(Array) }]);
+  }
+});
+
+test('once it is done, a run reads no request again', async () => {
+  await migrate();
+  const source = { ...world.server.source };
+  const read = jest.spyOn(source, 'read');
+  await JOBS.migrate.run({ ...world.server, source });
+
+  expect(read.mock.calls.map(([query]) => query)).toEqual([
+    QUERIES.cardsAtRoot(),
+  ]);
 });
 
 test('two runs at once move each card once', async () => {

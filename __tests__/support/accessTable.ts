@@ -200,7 +200,13 @@ export const CASES = [
   },
   { name: 'identityChecks', ...owned('userId'), get: STAFF, list: STAFF },
   { name: 'moderationLog', ...owned('subjectId'), get: STAFF, list: STAFF },
-  ...['codes', 'quotas', 'receipts', 'interest', 'countedSaves', 'tasks'].map(
-    name => ({ name, ...owned('userId') }),
-  ),
+  ...[
+    'codes',
+    'quotas',
+    'receipts',
+    'interest',
+    'countedSaves',
+    'tasks',
+    'migrations',
+  ].map(name => ({ name, ...owned('userId') })),
 ];

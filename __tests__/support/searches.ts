@@ -5,7 +5,7 @@ import { choiceValues, rangeValue } from '../../domain/search/matches';
 import { tidySearch } from '../../domain/search/params';
 import { searchForText } from '../../domain/search/refine';
 import { emptySearch } from '../../domain/search/search';
-import { titleWords } from '../../domain/search/text/fold';
+import { titleTerms } from '../../domain/search/text/glossary';
 
 const NEAR = [0.6, 0.7, 0.8, 0.9];
 
@@ -77,7 +77,7 @@ export const likelySearch = (
   }
   if (random.chance(0.2)) {
     search.words = random.sample(
-      titleWords(advert.title),
+      titleTerms(advert.title),
       random.integer(1, words),
     );
   }

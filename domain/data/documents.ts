@@ -71,6 +71,8 @@ export interface Documents {
   /** The day on which a save was counted, so that undoing it takes it back. */
   countedSaves: { day: number };
   tasks: Task & { id: string; overdueAt: Millis };
+  /** One for each migration that has run to its end. */
+  migrations: { doneAt: Millis };
   codes: CodeRecord & Expiring;
   quotas: Expiring & { used: number; items: string[] };
   /** Marks, by a hash, that something has happened: an event handled, a login banned. */

@@ -74,6 +74,7 @@ export const QUERIES = {
       ['maxPrice', 'asc'],
       { from: price },
     ),
+  allRequests: () => select('requests', []),
   requestsOf: (ownerId: string) =>
     select('requests', [is('ownerId', ownerId)], NEWEST),
   requestsWatching: (buckets: string[], price: number) =>

@@ -34,7 +34,7 @@ export const withSearch = (
   };
 };
 
-/** Left-over words are dropped: they would tie a request to titles in its own language. */
+/** Left-over words are dropped: they would tie a request to titles that use the same ones. */
 export const withTitleUnderstood = (
   input: RequestInput,
   mayChooseCategory: boolean,

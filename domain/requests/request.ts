@@ -22,7 +22,7 @@ import {
   encodeSearch,
 } from '../search/params';
 import type { Criteria } from '../search/search';
-import { titleWords } from '../search/text/fold';
+import { titleTerms } from '../search/text/glossary';
 import { type Watch, watchOf } from '../search/watch';
 import type { Millis } from '../time';
 
@@ -125,7 +125,7 @@ export const findableBy = ({
   const wanted = decodeSearch(search);
   return {
     ...watchOf(wanted),
-    topics: unique([...topicsOf(wanted), ...titleWords(title)]),
+    topics: unique([...topicsOf(wanted), ...titleTerms(title)]),
   };
 };
 

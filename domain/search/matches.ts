@@ -8,7 +8,7 @@ import {
 import { collectableDigits } from '../listing/numberPatterns';
 import { leftWhole } from './narrowing';
 import type { Bounds, DigitRules, Search } from './search';
-import { titleWords } from './text/fold';
+import { titleTerms } from './text/glossary';
 
 const DIGIT_TESTS: Record<
   keyof DigitRules,
@@ -66,7 +66,7 @@ const hasDigits = (
   );
 
 const hasWords = ({ title }: ListingFacts, words: string[]): boolean => {
-  const present = words.length > 0 ? titleWords(title) : [];
+  const present = words.length > 0 ? titleTerms(title) : [];
   return words.every(word => present.includes(word));
 };
 

@@ -11,6 +11,7 @@ import {
   type Search,
   SEARCH_TEXT_LIMIT,
 } from './search';
+import { termOf } from './text/glossary';
 
 /** A search as flat text, for route params, links and storage: `year=2020-`. */
 export type SearchParams = Readonly<Record<string, string | undefined>>;
@@ -108,7 +109,8 @@ export const searchFromParams = (params: SearchParams): Search => {
   search.words = unique(
     text('words')
       .slice(0, SEARCH_TEXT_LIMIT)
-      .match(/[^\s&=:|]+/g) ?? [],
+      .match(/[^\s&=:|]+/g)
+      ?.map(termOf) ?? [],
   ).sort();
   return search;
 };
@@ -127,3 +129,7 @@ export const decodeSearch = (text: string): Search =>
   searchFromParams(
     Object.fromEntries(text.split('&').map(pair => pair.split('='))),
   );
+
+/** A stored search may spell a word that the glossary has learnt since. */
+export const isSameSearch = (stored: string, search: Search): boolean =>
+  encodeSearch(decodeSearch(stored)) === encodeSearch(search);

@@ -34,7 +34,7 @@ export interface Criteria {
   /** Integer fields. Rents compare as yearly figures. */
   ranges: Partial<Record<FieldKey, Bounds>>;
   digits: DigitRules;
-  /** Folded words that the title must contain. */
+  /** Terms that the title must contain: see text/glossary.ts. */
   words: string[];
 }
 

@@ -9,6 +9,7 @@ import { forEach } from '../../functions/src/core/forEach';
 import { type Server, transact } from '../../functions/src/core/server';
 import { amendListing } from '../../functions/src/listings/store';
 import { missingFrom } from '../../functions/src/providers/providers';
+import { reindexRequests } from '../../functions/src/requests/reindex';
 
 type Command = (server: Server, argument: string) => Promise<string>;
 
@@ -60,6 +61,7 @@ export const COMMANDS: Partial<Record<string, Command>> = {
     await forEach(server, QUERIES.allListings(), ({ id }) =>
       transact(server, work => amendListing(work, id, {})),
     );
-    return 'Every search card was rebuilt.';
+    await reindexRequests(server);
+    return 'Every search card was rebuilt, and every request’s topics.';
   },
 };

@@ -4,6 +4,7 @@ import { ANYWHERE, type RequestInput } from '../../domain/requests/request';
 import type { Tally } from '../../domain/search/count';
 import { partsOf, type SearchPart } from '../../domain/search/refine';
 import type { Bounds, Search } from '../../domain/search/search';
+import { termName } from '../../domain/search/text/glossary';
 import { isolate, leftToRight } from './bidi';
 import { optionText, quantityText, SEPARATOR } from './describeListing';
 import type { Wording } from './wording';
@@ -41,7 +42,7 @@ export const placeText = (
     : optionText(wording, 'emirate', emirate);
 
 export const partText = (wording: Wording, part: SearchPart): string => {
-  const { t } = wording;
+  const { t, locale } = wording;
   switch (part.type) {
     case 'choice':
       return FIELDS[part.key].type === 'code'
@@ -52,7 +53,9 @@ export const partText = (wording: Wording, part: SearchPart): string => {
     case 'digits':
       return `${t(`search.digits.${part.rule}`)} ${leftToRight(part.value)}`;
     case 'word':
-      return t('search.word', { word: isolate(part.value) });
+      return t('search.word', {
+        word: isolate(termName(part.value)?.[locale] ?? part.value),
+      });
   }
 };
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { filterFields } from '../../listing/fields';
 import { choiceValues, rangeValue } from '../matches';
 import { searchFromParams } from '../params';
-import { titleWords } from '../text/fold';
+import { titleTerms } from '../text/glossary';
 
 const paramsFitting = card => {
   const { digits } = card.attrs;
@@ -27,7 +27,7 @@ const paramsFitting = card => {
   };
   const words = [1, 2, 3].map(count => [
     'words',
-    titleWords(card.title).slice(0, count).join(' '),
+    titleTerms(card.title).slice(0, count).join(' '),
   ]);
   return [...fields, ...Object.entries(rules ?? {}), ...words];
 };

@@ -4,7 +4,7 @@ import type { ListingFacts } from '../../listing/listing';
 import { choiceValues } from '../matches';
 import { leftWhole, lineagesOf } from '../narrowing';
 import type { Search } from '../search';
-import { titleWords } from '../text/fold';
+import { titleTerms } from '../text/glossary';
 import { numberChoices, numberTerms } from './numberTerms';
 
 /** Each kind has its own array, since the emulator's time goes by an array's length. */
@@ -32,7 +32,7 @@ const lineageTags = (listing: ListingFacts): string[] =>
 
 /** Everything by which a card can be found with one array filter. */
 export const termsOf = (listing: ListingFacts): Terms => {
-  const words = titleWords(listing.title);
+  const words = titleTerms(listing.title);
   const pairs = words.flatMap((word, index) =>
     words.slice(index + 1).map(other => wordsTerm([word, other])),
   );

@@ -31,9 +31,10 @@ export const fold = (text: string): string =>
 
 export const isArabic = (text: string): boolean => /[ء-ي]/.test(text);
 
-/** Parts `2br` and `patrol2020`, but not `v8`, `150k` or a mask like `77xx7`. */
+/** Parts `2br` and `patrol2020`, but not `v8`, `4×4`, `150k` or a mask like `77xx7`. */
 export const partNumbers = (folded: string): string =>
   folded
+    .replace(/\b4[*×]4\b(?![*×])/g, '4x4')
     .replace(/\b(\d+)([a-wyz][a-z]|m2\b)/g, '$1 $2')
     .replace(/([a-z]{2}[a-wyz])(\d{3}|\d+[,k])/g, '$1 $2');
 

@@ -1,5 +1,6 @@
 import { lazy } from '../../catalog/tables';
 import { foldedWords, stem } from './fold';
+import { termName } from './glossary';
 
 /** Ordinary words that are one slip from a name: charged, Charger. */
 const LOOK_ALIKES = `
@@ -8,10 +9,12 @@ const LOOK_ALIKES = `
   fortune geometric glass golfer grain hammer lance maria marine maxim meadow
   mode motel optimal pacific range scarlet serene shortage singer spring sprint
   starry string tribute
-  كاميرا بارتيشن الشرقية
+  بارتيشن الشرقية
 `;
 
 const stems = lazy(() => new Set(foldedWords(LOOK_ALIKES).map(stem)));
 
-export const isLookAlike = (words: readonly string[]): boolean =>
-  stems().has(stem(words.join('')));
+export const isLookAlike = (words: readonly string[]): boolean => {
+  const stemmed = stem(words.join(''));
+  return stems().has(stemmed) || termName(stemmed) !== undefined;
+};

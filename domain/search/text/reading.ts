@@ -2,7 +2,7 @@ import { entriesOf, unique } from '../../collections';
 import { CATEGORIES, type Category } from '../../listing/category';
 import { type FieldKey, FIELDS, filterFields } from '../../listing/fields';
 import type { Bounds, Criteria, ParsedQuery } from '../search';
-import { titleWords } from './fold';
+import { tokenTerms } from './glossary';
 import { meaningsOf } from './meanings';
 import { meaningOf, type Phrase } from './phrases';
 
@@ -109,7 +109,7 @@ export const unreadWords = ({ unread }: Reading): string[] =>
       .filter(phrase => !isFiller(phrase))
       .flatMap(phrase => phrase.words)
       .filter(word => !isFiller({ meanings: meaningsOf([word]) }))
-      .flatMap(titleWords),
+      .flatMap(tokenTerms),
   ).sort();
 
 const withSortedKeys = <Table extends object>(table: Table): Table =>

@@ -2,6 +2,7 @@ import { exactNames } from '../../catalog/names';
 import { remembering } from '../../catalog/tables';
 import { SEARCH_TEXT_LIMIT } from '../search';
 import { fold, partNumbers } from './fold';
+import { CLAUSE_BREAK, withPhrasesJoined } from './glossary';
 import { meaningsOf } from './meanings';
 
 const STARRED_DIGITS = /\d[\d*×]+\d/g;
@@ -11,7 +12,13 @@ const SPACED_THOUSANDS =
 const RANGE_DASH = /(\d ?(?:k|m|الف|مليون)?) ?[-–—~] ?(?=\d)/g;
 
 const TOKEN =
-  /\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.\d+)?\b|\d+(?:\.\d+)+[a-z0-9]*|[a-z0-9]+|[ء-ي]+|[+<>~]/g;
+  /\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.\d+)?\b|\d+(?:\.\d+)+[a-z0-9]*|[a-z0-9]+|[ء-ي]+|[+<>~]/;
+
+const TOKEN_OR_BREAK = new RegExp(
+  `${TOKEN.source}|${CLAUSE_BREAK.source}`,
+  'g',
+);
+const BREAK = new RegExp(`^(?:${CLAUSE_BREAK.source})$`);
 
 /** Parts a make from the model that is joined to it: `mazda3`, `bmwx5`. */
 const partMake = remembering((token): string[] => {
@@ -44,6 +51,8 @@ export const tokensOf = (text: string): string[] => {
     .replace(MOBILE_NUMBER, (_, rest: string) => `0${rest.replace(/\W/g, '')}`)
     .replace(SPACED_THOUSANDS, figure => figure.replace(/ /g, ''))
     .replace(RANGE_DASH, '$1~')
-    .match(TOKEN);
-  return (tokens ?? []).flatMap(partMake);
+    .match(TOKEN_OR_BREAK);
+  return withPhrasesJoined(tokens ?? [])
+    .filter(token => !BREAK.test(token))
+    .flatMap(partMake);
 };

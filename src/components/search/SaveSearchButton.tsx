@@ -1,6 +1,6 @@
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import type { FC } from 'react';
-import { encodeSearch } from '../../../domain/search/params';
+import { isSameSearch } from '../../../domain/search/params';
 import type { Search } from '../../../domain/search/search';
 import { useIntent } from '../../context/IntentContext';
 import { useWording } from '../../context/LocaleContext';
@@ -13,8 +13,9 @@ export const SaveSearchButton: FC<{ search: Search }> = ({ search }) => {
   const perform = useIntent();
   const { searches, remove } = useSavedSearches();
   const save = useAction(() => perform({ type: 'saveSearch', search }));
-  const encoded = encodeSearch(search);
-  const saved = searches.data?.find(other => other.search === encoded);
+  const saved = searches.data?.find(other =>
+    isSameSearch(other.search, search),
+  );
   const lit = Boolean(saved) || save.busy;
   return (
     <IconButton

@@ -13,7 +13,7 @@ import { type CollectionName, joinIds } from '../../../domain/data/documents';
 import { QUERIES } from '../../../domain/data/queries';
 import { readAll, walk } from '../../../domain/data/scan';
 import type { Grounds } from '../../../domain/moderation/verdict';
-import { encodeSearch } from '../../../domain/search/params';
+import { encodeSearch, isSameSearch } from '../../../domain/search/params';
 import type { Search } from '../../../domain/search/search';
 import { SAVED_SEARCH_LIMIT, watchOf } from '../../../domain/search/watch';
 import type { ReportTarget } from '../../../domain/trust/report';
@@ -87,7 +87,7 @@ export const addSavedSearch = async (
 ): Promise<void> => {
   const search = encodeSearch(wanted);
   const existing = await readAll(sourceOf(backend), QUERIES.searchesOf(userId));
-  if (existing.some(saved => saved.search === search)) {
+  if (existing.some(saved => isSameSearch(saved.search, wanted))) {
     return;
   }
   const places = Array.from({ length: SAVED_SEARCH_LIMIT }, (_, place) =>

@@ -5,7 +5,7 @@ import { CATEGORIES } from '../../../listing/category';
 import { FIELDS, filterFields } from '../../../listing/fields';
 import { LOCALES } from '../../../locale';
 import { SEARCH_TEXT_LIMIT } from '../../search';
-import { titleWords } from '../fold';
+import { titleTerms } from '../glossary';
 import { allMeanings } from '../meanings';
 import { parseQuery } from '../parseQuery';
 
@@ -49,7 +49,7 @@ test("every criterion is a valid filter of the result's category", () => {
 
 test('left-over words are found in a title that says the same', () => {
   check(texts, text => {
-    expect(titleWords(text)).toEqual(
+    expect(titleTerms(text)).toEqual(
       expect.arrayContaining(parseQuery(text).words),
     );
   });
