@@ -151,6 +151,22 @@ test('a title is found in the other language, and its chips read in the readerâ€
   await expect(phone.byId('listing-card')).toHaveCount(3);
 });
 
+test('a short list is sorted again without the network', async ({ open }) => {
+  const [tag, seller] = [newTag(), await market.member()];
+  for (const priceAED of [20_000, 30_000, 10_000]) {
+    await market.publish(seller, { title: `Camry ${tag}`, priceAED });
+  }
+  const phone = await open(`/search?q=${tag}`);
+  const cards = phone.byId('listing-card');
+  await expect(cards).toContainText(['10,000', '30,000', '20,000']);
+
+  await phone.goOffline();
+  await phone.tap('Newest');
+  await phone.radio('Highest price').click();
+  await expect(cards).toContainText(['30,000', '20,000', '10,000']);
+  await expect(phone.byId('tally')).toHaveText('3 cars');
+});
+
 test('empty, emoji, over-long, contradictory and broken links give a sensible screen', async ({
   open,
 }) => {

@@ -14,12 +14,14 @@ import { priceGuide } from '../../domain/guide/priceGuide';
 import { applyMove } from '../../domain/listing/lifecycle';
 import { comparablePrice } from '../../domain/listing/listing';
 import { countResults } from '../../domain/search/count';
+import { indexedCardOf } from '../../domain/search/index/card';
 import { matches } from '../../domain/search/matches';
 import {
   firstCursor,
   groupByBoost,
   readResults,
 } from '../../domain/search/page';
+import { resorted } from '../../domain/search/resort';
 import { emptySearch, SORTS } from '../../domain/search/search';
 import { DAY } from '../../domain/time';
 import { sourceOf } from '../../src/services/firestore/read';
@@ -101,7 +103,7 @@ test.each(SORTS)(
   'by %s, paging gives exactly what a brute-force filter does, and no count is wrong',
   async sort => {
     const draw = seededRandom(SORTS.indexOf(sort));
-    const seen = { severalPages: 0, exactCounts: 0 };
+    const seen = { severalPages: 0, resorted: 0, exactCounts: 0 };
     for (let round = 0; round < 24; round++) {
       const request = {
         sort,
@@ -126,7 +128,17 @@ test.each(SORTS)(
       expect([null, { value: expected.length, atLeast: false }]).toContainEqual(
         tally,
       );
+      if (pages.length === 1) {
+        const shuffled = draw.sample(
+          expected.map(indexedCardOf),
+          expected.length,
+        );
+        expect(resorted(shuffled, sort, now).map(({ id }) => id)).toEqual(
+          pages[0],
+        );
+      }
       seen.severalPages += Number(pages.length > 1);
+      seen.resorted += Number(pages.length === 1 && expected.length > 1);
       seen.exactCounts += Number(tally !== null);
     }
     expect(Math.min(...Object.values(seen))).toBeGreaterThan(3);

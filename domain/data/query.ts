@@ -31,7 +31,7 @@ export interface Query<Name extends CollectionName = CollectionName> {
 }
 
 /** The sort with the document id added, which makes every position distinct. */
-export const totalOrder = ({ orderBy }: Query): Order[] => [
+export const totalOrder = ({ orderBy }: Pick<Query, 'orderBy'>): Order[] => [
   ...orderBy,
   ['__name__', orderBy.at(-1)?.[1] ?? 'asc'],
 ];

@@ -1,9 +1,12 @@
 import { activeTier, paidTier } from '../boost/boost';
 import { type Cursor, PAGE_SIZE, type Query, type Source } from '../data/query';
 import { READ_BUDGET, scan } from '../data/scan';
-import type { ListingCard } from '../listing/listing';
 import type { Millis } from '../time';
-import { type IndexedCard, withoutIndex } from './index/card';
+import {
+  type IndexedCard,
+  type SortableCard,
+  withoutIndex,
+} from './index/card';
 import { matches } from './matches';
 import { planSearch, SORT_ORDERS } from './plan';
 import type { Search, Sort } from './search';
@@ -18,7 +21,7 @@ export interface ResultsCursor {
 }
 
 export interface ResultsPage {
-  items: ListingCard[];
+  items: SortableCard[];
   /** Null at the true end. A short page with a cursor ran out of reads. */
   next: ResultsCursor | null;
 }
@@ -38,7 +41,7 @@ interface Leg {
 }
 
 /** A card keeps its weight for the few minutes until a job clears it. */
-const hasLapsed = (card: IndexedCard, now: Millis): boolean =>
+export const hasLapsed = (card: SortableCard, now: Millis): boolean =>
   card.rankWeight >= 1 && activeTier(card, now) === null;
 
 /** Split, it reads the running boosts and then all else by date, lapsed ones included. */
@@ -62,9 +65,9 @@ const legsOf = (
 
 /** VIP, then featured, then the rest, each in the order that it came. */
 export const groupByBoost = (
-  cards: ListingCard[],
+  cards: SortableCard[],
   now: Millis,
-): ListingCard[] =>
+): SortableCard[] =>
   (['vip', 'featured', null] as const).flatMap(tier =>
     cards.filter(card => paidTier(card, now) === tier),
   );

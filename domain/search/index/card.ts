@@ -8,11 +8,14 @@ import { twinKeys } from '../../moderation/hints';
 import { stepValues } from './steps';
 import { type Terms, termsOf } from './terms';
 
-/** A `listingCards` document: the card, and what Firestore finds and sorts it by. */
-export interface IndexedCard extends ListingCard {
+export interface SortableCard extends ListingCard {
   sortPrice: number;
   popularity: number;
   rankWeight: number;
+}
+
+/** A `listingCards` document: the card, and what Firestore finds and sorts it by. */
+export interface IndexedCard extends SortableCard {
   index: Terms & {
     steps: Record<string, boolean>;
     twins: string[];
@@ -32,8 +35,8 @@ export const indexedCardOf = (listing: Listing): IndexedCard => ({
 });
 
 /** The index is most of a card's size, and the phone has no use for it. */
-export const withoutIndex = (card: IndexedCard): ListingCard => {
-  const copy: ListingCard & Partial<IndexedCard> = { ...card };
+export const withoutIndex = (card: IndexedCard): SortableCard => {
+  const copy: SortableCard & Partial<IndexedCard> = { ...card };
   delete copy.index;
   return copy;
 };

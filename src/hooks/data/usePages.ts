@@ -18,22 +18,26 @@ interface AnyPage<Item, Next> {
   next: Next | null;
 }
 
-interface PagesOptions {
+export type Pages<Item, Next> = InfiniteData<AnyPage<Item, Next>, Next | null>;
+
+interface PagesOptions<Item, Next> {
   enabled?: boolean;
   staleTime?: number;
+  initialData?(): Pages<Item, Next> | undefined;
+  initialDataUpdatedAt?(): number | undefined;
 }
 
 export const usePages = <Item extends { id: string }, Next>(
   key: CacheKey,
   readPage: (next: Next | null) => Promise<AnyPage<Item, Next>>,
-  options: PagesOptions = {},
+  options: PagesOptions<Item, Next> = {},
 ): Paged<Item> => {
   const cache = useQueryClient().getQueryCache();
   const hash = hashKey(key);
   const query = useInfiniteQuery<
     AnyPage<Item, Next>,
     Error,
-    InfiniteData<AnyPage<Item, Next>>,
+    Pages<Item, Next>,
     CacheKey,
     Next | null
   >({
