@@ -1,6 +1,6 @@
 import type { FieldKey } from '../../listing/fields';
 import type { Cue } from './grammar';
-import { isCue, isYear, meaningOf, type Phrase } from './phrases';
+import { isCue, isYear, meaningOf, type Phrase, textOf } from './phrases';
 import { type Reading, unreadAt } from './reading';
 
 /** A figure or two, with the words around them: `from 50k to 80k km`. */
@@ -72,9 +72,23 @@ const figureAt = (reading: Reading, at: number): Quantity | undefined => {
   return quantity;
 };
 
+/** The glossary's term names the figure in `low mileage 45000`, but not in `low mileage 2020`. */
+const lowMileageLabel = (
+  phrase: Phrase | undefined,
+  { figures: [figure] }: Quantity,
+): { key: FieldKey } | undefined =>
+  textOf(phrase) === 'lowmileage' &&
+  !isYear(figure) &&
+  (valueOf(figure) ?? 0) >= 1000
+    ? { key: 'mileage' }
+    : undefined;
+
 const takeLeadingWords = (reading: Reading, quantity: Quantity): void => {
   const phrase = unreadAt(reading, quantity.start - 1);
-  const named = meaningOf(phrase, 'unit') ?? meaningOf(phrase, 'label');
+  const named =
+    meaningOf(phrase, 'unit') ??
+    meaningOf(phrase, 'label') ??
+    lowMileageLabel(phrase, quantity);
   const fits = named?.key !== 'year' || quantity.figures.every(isYear);
   if (
     takeCue(quantity, phrase, LEADING) ||

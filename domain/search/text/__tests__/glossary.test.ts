@@ -42,6 +42,23 @@ test('every spelling of a term finds a title that has any other, and shows under
   }
 });
 
+test.each([
+  'camry low mileage 45000',
+  'camry low km under 45k',
+  'كامري ممشى قليل ٤٥ ألف',
+])('the figure in %s is a mileage', text =>
+  expect(parseQuery(text).ranges).toEqual({ mileage: { max: 45_000 } }),
+);
+
+test.each(['low mileage 2020 camry', 'camry 2020 low km'])(
+  'the figure in %s is a year',
+  text =>
+    expect(parseQuery(text)).toMatchObject({
+      ranges: { year: { min: 2020, max: 2020 } },
+      words: ['lowmileage'],
+    }),
+);
+
 test('no phrase takes a word from a name or a filter', () => {
   const phrases = [
     ...allNames().map(({ words }) => words),
