@@ -30,7 +30,7 @@ export const SearchPill: FC<SearchPillProps> = ({
         <Icon glyph={SearchIcon} size={18} />
         <Column grow>
           <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {isNarrow ? t('search.title') : text}
+            {isNarrow ? t('search.shortPrompt') : text}
           </Text>
         </Column>
       </Touchable>

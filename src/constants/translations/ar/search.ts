@@ -1,5 +1,6 @@
 export const search = {
   title: 'بحث',
+  shortPrompt: 'ابحث',
   prompts: {
     car: 'ابحث عن سيارة',
     property: 'ابحث عن عقار',

@@ -1,5 +1,6 @@
 export const search = {
   title: 'Search',
+  shortPrompt: 'Search',
   prompts: {
     car: 'Search cars',
     property: 'Search property',
