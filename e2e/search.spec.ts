@@ -154,3 +154,31 @@ test('a collector filters plates by a mask, and a bad bound is named', async ({
     phone.byId('listing-card').filter({ hasNotText: /7\d7\d7/ }),
   ).toHaveCount(0);
 });
+
+for (const [category, group, parent, child, other] of [
+  ['car', 'Make', 'Toyota', 'Camry', 'Nissan'],
+  ['property', 'City', 'Dubai', 'Dubai Marina', 'Sharjah'],
+]) {
+  test(`in the filters, ${child} follows ${parent}, and Reset clears all`, async ({
+    open,
+  }) => {
+    const phone = await open(`/search?category=${category}&filters=open`);
+    const ticked = phone.page.getByRole('checkbox', { checked: true });
+    const [first, second] = [parent, other].map(name =>
+      phone.page
+        .getByRole('group', { name: group, exact: true })
+        .getByRole('checkbox', { name, exact: true }),
+    );
+
+    await first.click();
+    await phone.checkbox(child).click();
+    await second.click();
+    await expect(ticked).toHaveCount(3);
+
+    await first.click();
+    await expect(phone.checkbox(child)).toHaveCount(0);
+    await expect(ticked).toHaveText([other]);
+    await phone.tap('Reset');
+    await expect(ticked).toHaveCount(0);
+  });
+}
